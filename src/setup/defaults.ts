@@ -1,0 +1,35 @@
+import type { Setup } from './schema';
+
+export const DEFAULT_SETUP: Setup = {
+  bgColor: { r: 0, g: 177, b: 64 },
+  brightness: 100,
+  blackout: false,
+  markerStyle: 'cross',
+  markerSize: 40,
+  markerStroke: 3,
+  markerColor: '#FFFFFF',
+  markerTone: null,
+  markersInverted: false,
+  markersHidden: false,
+  markerSwipeAxis: null,
+  markers: [],
+  frame: {
+    enabled: false,
+    insetTop: 0.1,
+    insetRight: 0.1,
+    insetBottom: 0.1,
+    insetLeft: 0.1,
+  },
+  background: null,
+  overlays: [],
+  video: null,
+  typedText: {
+    enabled: false,
+    content: '',
+    fontSize: 26,
+    color: '#FFFFFF',
+    script: '',
+    softKeyboardHidden: false,
+  },
+  gesture: { threeFinger: true, multiTapCount: null, longPress: true },
+};

@@ -1,0 +1,7 @@
+import type { MediaFile, Setup } from './schema';
+
+export function listMediaFiles(setup: Setup): MediaFile[] {
+  return [setup.background, ...setup.overlays, setup.video].filter(
+    file => file !== null,
+  );
+}
