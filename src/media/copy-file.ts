@@ -41,16 +41,22 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
   }
 }
 
+export function assertByteCountFits(
+  byteCount: number,
+  freeByteCount: number,
+): void {
+  const requiredByteCount = byteCount + RESERVED_BYTE_COUNT;
+  if (freeByteCount < requiredByteCount) {
+    throw new StorageFullError(requiredByteCount, freeByteCount);
+  }
+}
+
 /** Rejects with StorageFullError unless `byteCount` more bytes fit. */
 export async function assertFreeSpace(
   storage: FileStorage,
   byteCount: number,
 ): Promise<void> {
-  const requiredByteCount = byteCount + RESERVED_BYTE_COUNT;
-  const freeByteCount = await storage.getFreeByteCount();
-  if (freeByteCount < requiredByteCount) {
-    throw new StorageFullError(requiredByteCount, freeByteCount);
-  }
+  assertByteCountFits(byteCount, await storage.getFreeByteCount());
 }
 
 /**

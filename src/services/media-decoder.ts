@@ -24,6 +24,8 @@ export interface MediaDecoder {
   getImageSize(uri: string): Promise<DecodedSize>;
   /** Decodes images ahead of their first display. Never rejects. */
   preloadImages(uris: string[]): Promise<void>;
+  /** A bitmap from the latest `preloadImages`, for expo-image's `source`. */
+  getPreloadedImage(uri: string): ImageProps['source'];
   /** Rejects when the file has no video track that the device can decode. */
   probeVideo(uri: string): Promise<VideoInfo>;
   /** `maxEdge` bounds the frame's width and height, in pixels. */

@@ -1,0 +1,117 @@
+import { createVideoPlayer, VideoView } from 'expo-video';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { PlaybackEvent, VideoPlayer } from '@/services/video-player';
+
+interface PendingLoad {
+  positionMs: number;
+  shouldPlay: boolean;
+}
+
+export function createNativeVideoPlayer(): VideoPlayer {
+  const player = createVideoPlayer(null);
+  player.allowsExternalPlayback = false;
+  player.audioMixingMode = 'mixWithOthers';
+
+  const listeners = new Set<(event: PlaybackEvent) => void>();
+  let hasSource = false;
+  let isLooping = false;
+  /** Until `replaceAsync` resolves, a seek or play would reach the old file. */
+  let pendingLoad: PendingLoad | null = null;
+
+  function stopWithEvent(event: PlaybackEvent): void {
+    // Android would otherwise resume by itself at the next seek.
+    player.pause();
+    listeners.forEach(listener => listener(event));
+  }
+
+  async function load(uri: string | null, positionMs: number): Promise<void> {
+    const currentLoad = { positionMs, shouldPlay: false };
+    pendingLoad = currentLoad;
+    hasSource = uri !== null;
+    player.pause();
+    const isLoaded = await player.replaceAsync(uri).then(
+      () => true,
+      () => false,
+    );
+    if (pendingLoad !== currentLoad) {
+      return;
+    }
+    pendingLoad = null;
+    if (!isLoaded) {
+      stopWithEvent('failed');
+      return;
+    }
+    player.currentTime = currentLoad.positionMs / 1000;
+    if (currentLoad.shouldPlay) {
+      player.play();
+    }
+  }
+
+  // It also fires at each turn of a loop, and on Android for an empty player.
+  player.addListener('playToEnd', () => {
+    if (hasSource && !pendingLoad && !isLooping) {
+      stopWithEvent('ended');
+    }
+  });
+  player.addListener('statusChange', ({ status }) => {
+    if (status === 'error') {
+      stopWithEvent('failed');
+    }
+  });
+
+  function Surface(): ReactElement {
+    return (
+      <VideoView
+        player={player}
+        style={StyleSheet.absoluteFill}
+        contentFit="fill"
+        nativeControls={false}
+        // iOS would add a Live Text button to a paused frame.
+        allowsVideoFrameAnalysis={false}
+        // A SurfaceView ignores the order and opacity of the other layers.
+        surfaceType="textureView"
+      />
+    );
+  }
+
+  return {
+    Surface,
+    load: (uri, positionMs) => void load(uri, positionMs),
+    play() {
+      if (pendingLoad) {
+        pendingLoad.shouldPlay = true;
+      } else {
+        player.play();
+      }
+    },
+    pause() {
+      if (pendingLoad) {
+        pendingLoad.shouldPlay = false;
+      } else {
+        player.pause();
+      }
+    },
+    seekTo(positionMs) {
+      if (pendingLoad) {
+        pendingLoad.positionMs = positionMs;
+      } else {
+        player.currentTime = positionMs / 1000;
+      }
+    },
+    setLoop(value) {
+      isLooping = value;
+      player.loop = value;
+    },
+    setMuted(isMuted) {
+      player.muted = isMuted;
+    },
+    getPositionMs: () =>
+      pendingLoad?.positionMs ?? Math.round(player.currentTime * 1000),
+    subscribeToPlayback(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
