@@ -1,12 +1,12 @@
 import { shareAsync } from 'expo-sharing';
 
 import { MemoryFileStorage } from '../../test/fakes/memory-file-storage';
-import { createFileSharing } from './file-sharing';
+import { createNativeFileSharing } from './file-sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 it('shares the absolute URI with a MIME type and an iPad anchor', async () => {
-  const fileSharing = createFileSharing(new MemoryFileStorage());
+  const fileSharing = createNativeFileSharing(new MemoryFileStorage());
 
   await fileSharing.shareFile('takes/1.csv', 'text/csv');
 

@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 import type { FileSharing } from '@/services/file-sharing';
 import type { FileStorage } from '@/services/file-storage';
 
-export function createFileSharing(fileStorage: FileStorage): FileSharing {
+export function createNativeFileSharing(fileStorage: FileStorage): FileSharing {
   return {
     shareFile(path, mimeType) {
       const { width, height } = Dimensions.get('window');

@@ -1,14 +1,14 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 
 import { MemoryFileStorage } from '../../test/fakes/memory-file-storage';
-import { createPhotoLibrary } from './photo-library';
+import { createNativePhotoLibrary } from './photo-library';
 
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
 
-const photoLibrary = createPhotoLibrary(new MemoryFileStorage());
+const photoLibrary = createNativePhotoLibrary(new MemoryFileStorage());
 
 it('asks for write-only access and no read permission', async () => {
   await photoLibrary.requestAddPermission();

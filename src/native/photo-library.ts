@@ -6,7 +6,9 @@ import type { PhotoLibrary } from '@/services/photo-library';
 
 const IS_WRITE_ONLY = true;
 
-export function createPhotoLibrary(fileStorage: FileStorage): PhotoLibrary {
+export function createNativePhotoLibrary(
+  fileStorage: FileStorage,
+): PhotoLibrary {
   return {
     async requestAddPermission() {
       const { granted } = await requestPermissionsAsync(IS_WRITE_ONLY, []);
