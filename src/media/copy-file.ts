@@ -64,7 +64,7 @@ export async function assertFreeSpace(
  * function yields to the event loop once a time slice is used up: a timer can
  * take a whole frame, so yielding after every chunk would cap the throughput.
  */
-function createTimeSlicer(): () => Promise<void> {
+export function createTimeSlicer(): () => Promise<void> {
   let sliceStartMs = performance.now();
   return async () => {
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {

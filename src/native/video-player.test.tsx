@@ -1,0 +1,113 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { getLatestPlayer } from '../../test/fakes/fake-expo-video';
+import { createNativeVideoPlayer } from './video-player';
+
+jest.mock('expo-video', () =>
+  jest.requireActual('../../test/fakes/fake-expo-video'),
+);
+
+const waitForLoad = () => new Promise(resolve => setTimeout(resolve, 0));
+
+async function createLoadedPlayer() {
+  const player = createNativeVideoPlayer();
+  const listener = jest.fn();
+  player.subscribeToPlayback(listener);
+  player.load('file:///sdr.mov', 1500);
+  await waitForLoad();
+  return { player, listener, expoPlayer: getLatestPlayer() };
+}
+
+test('draws no controls and no system buttons', () => {
+  const { Surface } = createNativeVideoPlayer();
+
+  render(<Surface />);
+
+  expect(screen.root.props).toMatchObject({
+    nativeControls: false,
+    allowsVideoFrameAnalysis: false,
+    surfaceType: 'textureView',
+  });
+});
+
+test('stays on this screen and leaves other audio playing', () => {
+  createNativeVideoPlayer();
+
+  expect(getLatestPlayer()).toMatchObject({
+    allowsExternalPlayback: false,
+    audioMixingMode: 'mixWithOthers',
+  });
+});
+
+test('loads a file paused at its position', async () => {
+  const { expoPlayer } = await createLoadedPlayer();
+
+  expect(expoPlayer).toMatchObject({ currentTime: 1.5, playing: false });
+});
+
+test('applies a seek and a play that arrive during a load', async () => {
+  const { player, expoPlayer } = await createLoadedPlayer();
+
+  player.load('file:///hlg.mov', 0);
+  player.seekTo(700);
+  player.play();
+  await waitForLoad();
+
+  expect(expoPlayer).toMatchObject({ currentTime: 0.7, playing: true });
+});
+
+test('drops the play of a load that another replaced', async () => {
+  const { player, expoPlayer } = await createLoadedPlayer();
+
+  player.load('file:///hlg.mov', 0);
+  player.play();
+  player.load('file:///sdr.mov', 200);
+  await waitForLoad();
+
+  expect(expoPlayer).toMatchObject({ currentTime: 0.2, playing: false });
+});
+
+test('reports the new file’s position while it loads', async () => {
+  const { player } = await createLoadedPlayer();
+
+  player.load('file:///hlg.mov', 300);
+
+  expect(player.getPositionMs()).toBe(300);
+});
+
+test('pauses and reports the end of the video', async () => {
+  const { player, listener, expoPlayer } = await createLoadedPlayer();
+  player.play();
+
+  expoPlayer.emit('playToEnd');
+
+  expect(listener.mock.calls).toEqual([['ended']]);
+  expect(expoPlayer.playing).toBe(false);
+});
+
+test('reports no end when a loop turns over', async () => {
+  const { player, listener, expoPlayer } = await createLoadedPlayer();
+  player.setLoop(true);
+
+  expoPlayer.emit('playToEnd');
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('reports no end when the file is unloaded', async () => {
+  const { player, listener } = await createLoadedPlayer();
+
+  player.load(null, 0);
+  await waitForLoad();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('reports a file that fails to load', async () => {
+  const { player, listener } = await createLoadedPlayer();
+
+  player.load('file:///absent.mov', 0);
+  await waitForLoad();
+
+  expect(listener.mock.calls).toEqual([['failed']]);
+});
