@@ -1,0 +1,6 @@
+import type { AppInstance } from '@/commands/app-instance';
+import type { Unsubscribe } from '@/services/subscription';
+
+export function startMedia(_app: AppInstance): Unsubscribe {
+  return () => {};
+}

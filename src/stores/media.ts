@@ -1,0 +1,5 @@
+export type MediaStores = object;
+
+export function createMediaStores(): MediaStores {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type SecondDisplayStores = object;
+
+export function createSecondDisplayStores(): SecondDisplayStores {
+  return {};
+}
