@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { TabPage } from '@/components/menu/tab-page';
+
+export function PresetsTab(): ReactElement {
+  return <TabPage>{null}</TabPage>;
+}

@@ -1,0 +1,3 @@
+export function HiddenTextInput(): null {
+  return null;
+}

@@ -1,0 +1,156 @@
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, type GestureType } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { closeMenu } from '@/commands/menu';
+import { useApp, useUi } from '@/components/app/app-context';
+import { useViewport } from '@/components/stage/use-viewport';
+import { useIsSliderHeld } from '@/components/ui';
+import { MOTION_DURATION_MS } from '@/config/tokens';
+
+const TIMING = { duration: MOTION_DURATION_MS };
+
+/** The share of the Stage that stays visible above the sheet. */
+const PREVIEW_RATIO = 0.265;
+const EXPANDED_MARGIN = 12;
+const CLOSE_DISTANCE = 110;
+/** A released sheet travels on at its velocity for this many seconds. */
+const FLING_SECONDS = 0.12;
+const DRAG_THRESHOLD = 8;
+
+const PANEL_WIDTH = 440;
+const MAX_PANEL_RATIO = 0.72;
+const PANEL_SLIDE_DISTANCE = 48;
+
+/** The gesture that the header attaches. Null in the side panel. */
+export const SheetDragContext = createContext<GestureType | null>(null);
+
+interface PanelProps {
+  keyboardHeight: number;
+  children: ReactNode;
+}
+
+/** The Menu on a portrait phone. Its header drags it up, down or away. */
+export function Sheet({ keyboardHeight, children }: PanelProps): ReactElement {
+  const app = useApp();
+  const { height, insets } = useViewport();
+  const isReading = useUi(ui => ui.activeTab === 'guide');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const expandedTop = insets.top + EXPANDED_MARGIN;
+  const collapsedTop = height * PREVIEW_RATIO;
+  const mustExpand = isReading || keyboardHeight > 0;
+  const restingTop = isExpanded || mustExpand ? expandedTop : collapsedTop;
+  const top = useSharedValue(height);
+
+  useEffect(() => top.set(withTiming(restingTop, TIMING)), [top, restingTop]);
+
+  const drag = useMemo(() => {
+    function settleSheet(projectedTop: number): void {
+      if (projectedTop > collapsedTop + CLOSE_DISTANCE) {
+        closeMenu(app);
+        return;
+      }
+      const isNearerTop = projectedTop < (expandedTop + collapsedTop) / 2;
+      setIsExpanded(isNearerTop);
+      top.set(
+        withTiming(
+          isNearerTop || mustExpand ? expandedTop : collapsedTop,
+          TIMING,
+        ),
+      );
+    }
+    return Gesture.Pan()
+      .withTestId('sheet-drag')
+      .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onChange(({ changeY }) => {
+        top.set(Math.max(expandedTop, top.get() + changeY));
+      })
+      .onEnd(({ velocityY }) => {
+        scheduleOnRN(settleSheet, top.get() + velocityY * FLING_SECONDS);
+      });
+  }, [app, top, expandedTop, collapsedTop, mustExpand]);
+
+  // Below its collapsed height the sheet slides, and no longer shrinks.
+  const positionStyle = useAnimatedStyle(() => ({
+    top: Math.min(top.get(), collapsedTop),
+    transform: [{ translateY: Math.max(0, top.get() - collapsedTop) }],
+  }));
+
+  return (
+    <Animated.View style={[styles.sheet, positionStyle]}>
+      <View
+        className="flex-1 overflow-hidden rounded-t-sheet bg-background"
+        style={{ paddingBottom: keyboardHeight }}>
+        <SheetDragContext value={drag}>{children}</SheetDragContext>
+      </View>
+    </Animated.View>
+  );
+}
+
+/** The Menu in landscape and on tablets. */
+export function SidePanel({
+  keyboardHeight,
+  children,
+}: PanelProps): ReactElement {
+  const { width, insets } = useViewport();
+  const offset = useSharedValue(PANEL_SLIDE_DISTANCE);
+  useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+  }));
+  const panelWidth = Math.min(
+    PANEL_WIDTH + insets.right,
+    width * MAX_PANEL_RATIO,
+  );
+  return (
+    <Animated.View style={[styles.panel, { width: panelWidth }, slideStyle]}>
+      <View
+        className="flex-1 overflow-hidden rounded-l-sheet bg-background"
+        style={{ paddingBottom: keyboardHeight }}>
+        {children}
+      </View>
+    </Animated.View>
+  );
+}
+
+/** Hides the Menu, state intact, in edit mode and while a slider is held. */
+export function MenuFade({ children }: { children: ReactNode }): ReactElement {
+  const isEditing = useUi(ui => ui.editTarget !== null);
+  const hasDialog = useUi(ui => ui.dialogs.length > 0);
+  const isHidden = useIsSliderHeld() || isEditing;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isHidden ? 0 : 1, TIMING),
+  }));
+  return (
+    <Animated.View
+      testID="menu"
+      aria-hidden={isEditing || hasDialog}
+      style={[
+        StyleSheet.absoluteFill,
+        isEditing ? styles.untouchable : styles.touchable,
+        fadeStyle,
+      ]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  panel: { position: 'absolute', top: 0, right: 0, bottom: 0 },
+  touchable: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+});

@@ -1,0 +1,3 @@
+export function SecondDisplayRow(): null {
+  return null;
+}
