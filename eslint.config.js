@@ -56,7 +56,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { eqeqeq: 'error' },
+    rules: { eqeqeq: 'error', 'import/no-named-as-default-member': 'off' },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {

@@ -36,5 +36,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/jest-global-setup.js',
   testTimeout: 60_000,
 };
