@@ -1,5 +1,104 @@
-import type { AppInstance } from './app-instance';
+import {
+  joinPath,
+  MEDIA_DIRECTORY,
+  PRESETS_DIRECTORY,
+  TEMPORARY_DIRECTORY,
+} from '@/media/directories';
+import { getManifestPath, scanPresets } from '@/presets/repository';
+import { listManifestPaths } from '@/presets/schema';
+import type { FileStorage } from '@/services/file-storage';
+import { listMediaFiles } from '@/setup/media-files';
 
-export async function removeUnreferencedFiles(
-  _app: AppInstance,
-): Promise<void> {}
+import type { AppInstance } from './app-instance';
+import { listPresets, setIndexedPresets } from './preset-index';
+
+/** The files that the live setup, the previous setup and the presets use. */
+export function listReferencedPaths(app: AppInstance): string[] {
+  const setups = [
+    app.stores.setup.getState(),
+    app.stores.previousSetup.getState().setup,
+  ].filter(setup => setup !== null);
+  return [
+    ...setups.flatMap(listMediaFiles).map(file => file.fileUri),
+    ...listPresets(app).flatMap(preset => [
+      getManifestPath(preset.id, preset.revision),
+      ...listManifestPaths(preset),
+    ]),
+  ];
+}
+
+/** Finds the files that an unreadable stored value names; it may not be JSON. */
+function extractMediaPaths(text: string): string[] {
+  return text.match(/(media|presets)\/[\w/-]+\.\w+/g) ?? [];
+}
+
+async function removeAllExcept(
+  storage: FileStorage,
+  directory: string,
+  keptPaths: string[],
+): Promise<void> {
+  for (const { name } of await storage.listDirectory(directory)) {
+    const path = joinPath(directory, name);
+    const keptDescendants = keptPaths.filter(kept =>
+      kept.startsWith(`${path}/`),
+    );
+    if (keptPaths.includes(path)) {
+      continue;
+    }
+    await (keptDescendants.length > 0
+      ? removeAllExcept(storage, path, keptDescendants)
+      : storage.removePath(path));
+  }
+}
+
+/** Makes the index match the directories. Resolves to the unreadable ones. */
+async function refreshPresetIndex(app: AppInstance): Promise<string[]> {
+  const index = listPresets(app);
+  const scan = await scanPresets(app.services.fileStorage, index);
+  if (
+    scan.presets.length !== index.length ||
+    scan.presets.some(preset => !index.includes(preset))
+  ) {
+    setIndexedPresets(app, scan.presets);
+  }
+  return scan.unreadableDirectories;
+}
+
+/**
+ * Runs in the file queue, so no new file can come into use meanwhile. The
+ * references are listed before the flush, so they cover what it stores.
+ */
+async function collectFiles(app: AppInstance): Promise<void> {
+  const { persistence, services } = app;
+  const unreadableDirectories = await refreshPresetIndex(app);
+  const referencedPaths = listReferencedPaths(app);
+  if (persistence.unreadableNames.length > 0 || !(await persistence.flush())) {
+    return;
+  }
+  const keptPaths = [
+    ...referencedPaths,
+    ...unreadableDirectories,
+    ...(await persistence.readBackupTexts()).flatMap(extractMediaPaths),
+  ];
+  for (const directory of [MEDIA_DIRECTORY, PRESETS_DIRECTORY]) {
+    await removeAllExcept(services.fileStorage, directory, keptPaths);
+  }
+}
+
+/**
+ * Removes what nothing refers to from media/ and presets/. It never rejects:
+ * the next run takes what this one left. Do not await it inside a file task.
+ */
+export function removeUnreferencedFiles(app: AppInstance): Promise<void> {
+  return app.fileQueue.run(() => collectFiles(app).catch(() => {}));
+}
+
+/** Empties tmp/, rebuilds a lost or stale preset index and collects files. */
+export async function cleanUpAtLaunch(app: AppInstance): Promise<void> {
+  await Promise.allSettled([
+    app.fileQueue.run(() =>
+      app.services.fileStorage.removePath(TEMPORARY_DIRECTORY),
+    ),
+    removeUnreferencedFiles(app),
+  ]);
+}

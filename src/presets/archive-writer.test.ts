@@ -88,19 +88,19 @@ it('refuses to export without enough space', async () => {
   await expect(exportSample()).rejects.toThrow(StorageFullError);
 });
 
-it('reports progress up to 1', async () => {
+it('reports progress up to the total', async () => {
   const onProgress = jest.fn();
 
   await exportSample({ onProgress });
 
-  expect(onProgress).toHaveBeenLastCalledWith(1);
+  expect(onProgress).toHaveBeenLastCalledWith(35_123, 35_123);
 });
 
 it('leaves no file when cancelled halfway', async () => {
   const controller = new AbortController();
   const pendingExport = exportSample({
     signal: controller.signal,
-    onProgress: fraction => fraction > 0.5 && controller.abort(),
+    onProgress: byteCount => byteCount > 15_000 && controller.abort(),
   });
 
   await expect(pendingExport).rejects.toThrow(CancelledError);

@@ -14,8 +14,7 @@ import { mapMediaPaths } from './schema';
 
 export interface TransferOptions {
   signal?: AbortSignal;
-  /** Called with the share of all bytes that has been written, 0-1. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: (completedByteCount: number, totalByteCount: number) => void;
 }
 
 export interface SourceFile {
@@ -36,7 +35,8 @@ export function createCopyOptions(
     signal,
     onProgress: byteCount =>
       onProgress?.(
-        Math.min(1, (precedingByteCount + byteCount) / totalByteCount),
+        Math.min(precedingByteCount + byteCount, totalByteCount),
+        totalByteCount,
       ),
   };
 }
