@@ -1,6 +1,96 @@
 import type { AppInstance } from '@/commands/app-instance';
-import type { Unsubscribe } from '@/services/subscription';
+import { TaskQueue } from '@/commands/task-queue';
+import type { OscMessage } from '@/services/osc-transport';
+import {
+  combineSubscriptions,
+  type Unsubscribe,
+} from '@/services/subscription';
+import type { OscStatus } from '@/stores/osc';
 
-export function startOscListener(_app: AppInstance): Unsubscribe {
-  return () => {};
+import { dispatchMessage } from './dispatch';
+import { createReplyLimiter } from './reply-limiter';
+
+/** Keeps one socket bound while remote control is on and the app is in front. */
+export function startOscListener(app: AppInstance): Unsubscribe {
+  const { oscTransport, lifecycle } = app.services;
+  const { oscSettings, oscStatus } = app.stores;
+  const socketQueue = new TaskQueue();
+  const replies = createReplyLimiter();
+  const inbox: { message: OscMessage; senderHost: string }[] = [];
+  let boundPort: number | null = null;
+  let isStopped = false;
+
+  function dispatchInbox(): void {
+    for (const { message, senderHost } of inbox.splice(0)) {
+      dispatchMessage(app, replies, message, senderHost);
+    }
+  }
+
+  /** The messages of one frame run together, so React renders them once. */
+  function receiveMessage(message: OscMessage, senderHost: string): void {
+    if (inbox.length === 0) {
+      requestAnimationFrame(dispatchInbox);
+    }
+    inbox.push({ message, senderHost });
+  }
+
+  function getTargetPort(): number | null {
+    const { enabled, listenPort } = oscSettings.getState();
+    return enabled && !isStopped && lifecycle.isInForeground()
+      ? listenPort
+      : null;
+  }
+
+  /** A failure of a port that is no longer the target is of no consequence. */
+  function reportError(error: NonNullable<OscStatus['error']>): void {
+    if (error.port === getTargetPort()) {
+      oscStatus.setState({ error });
+      oscSettings.setState({ enabled: false });
+    }
+  }
+
+  async function closeSocket(): Promise<void> {
+    // Frames stop in the background, and a cue must not run on return.
+    dispatchInbox();
+    replies.cancel();
+    boundPort = null;
+    oscStatus.setState({ isListening: false });
+    await oscTransport.close();
+  }
+
+  async function openSocket(port: number): Promise<void> {
+    try {
+      await oscTransport.listen(port, receiveMessage, () =>
+        reportError({ code: 'socketFailed', port }),
+      );
+      boundPort = port;
+      oscStatus.setState({ isListening: true });
+    } catch {
+      reportError({ code: 'portUnavailable', port });
+    }
+  }
+
+  async function syncSocket(): Promise<void> {
+    if (boundPort !== null && boundPort !== getTargetPort()) {
+      await closeSocket();
+    }
+    const targetPort = getTargetPort();
+    if (boundPort === null && targetPort !== null) {
+      await openSocket(targetPort);
+    }
+  }
+
+  function scheduleSync(): void {
+    socketQueue.run(syncSocket);
+  }
+
+  scheduleSync();
+  return combineSubscriptions([
+    oscSettings.subscribe(scheduleSync),
+    lifecycle.subscribeToForeground(scheduleSync),
+    () => {
+      isStopped = true;
+      scheduleSync();
+    },
+  ]);
 }
