@@ -120,7 +120,7 @@ async function validateSource<Type extends MediaType>(
   return type;
 }
 
-export function getImportFailure(error: unknown): ImportFailure {
+function getImportFailure(error: unknown): ImportFailure {
   if (error instanceof StorageFullError) {
     const shortfallByteCount = error.requiredByteCount - error.freeByteCount;
     return { reason: 'storage_full', shortfallByteCount };

@@ -13,12 +13,14 @@ interface BackgroundLayerProps {
 
 export const BackgroundLayer = memo(function BackgroundLayer({
   background,
+  viewport,
   onImageSettled,
 }: BackgroundLayerProps): ReactElement {
   return (
     <StageImage
-      fileUri={background.fileUri}
-      opacity={background.opacity}
+      key={background.fileUri}
+      image={background}
+      size={viewport}
       onSettled={onImageSettled}
     />
   );

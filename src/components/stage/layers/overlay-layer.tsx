@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 
+import { getPixelShare } from '@/media/image-budget';
 import type { Overlay } from '@/setup/schema';
 import { getOverlayBox, type Viewport } from '@/setup/stage-geometry';
 
@@ -12,20 +14,26 @@ interface SharedProps {
   onImageSettled?: ImageSettledListener;
 }
 
+interface OverlayItemProps extends SharedProps {
+  overlay: Overlay;
+  pixelShare: number;
+}
+
 const OverlayItem = memo(function OverlayItem({
   overlay,
+  pixelShare,
   viewport,
   Frame,
   onImageSettled,
-}: SharedProps & { overlay: Overlay }): ReactElement {
+}: OverlayItemProps): ReactElement {
+  const box = getOverlayBox(overlay, viewport);
   return (
-    <Frame
-      kind="overlay"
-      id={overlay.id}
-      box={getOverlayBox(overlay, viewport)}>
+    <Frame kind="overlay" id={overlay.id} box={box}>
       <StageImage
-        fileUri={overlay.fileUri}
-        opacity={overlay.opacity}
+        key={overlay.fileUri}
+        image={overlay}
+        size={box}
+        pixelShare={pixelShare}
         onSettled={onImageSettled}
       />
     </Frame>
@@ -36,9 +44,21 @@ export const OverlayLayer = memo(function OverlayLayer({
   overlays,
   ...sharedProps
 }: SharedProps & { overlays: Overlay[] }): ReactElement[] {
+  const pixelShare = getPixelShare(
+    overlays.map(overlay => ({
+      fileSize: overlay,
+      drawnSize: getOverlayBox(overlay, sharedProps.viewport),
+    })),
+    PixelRatio.get(),
+  );
   return [...overlays]
     .sort((a, b) => a.z - b.z)
     .map(overlay => (
-      <OverlayItem key={overlay.id} overlay={overlay} {...sharedProps} />
+      <OverlayItem
+        key={overlay.id}
+        overlay={overlay}
+        pixelShare={pixelShare}
+        {...sharedProps}
+      />
     ));
 });

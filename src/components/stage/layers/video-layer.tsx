@@ -1,9 +1,11 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 
+import { useIsMissing } from '@/components/media/use-media';
 import type { VideoOverlay } from '@/setup/schema';
 import { getVideoBox, type Viewport } from '@/setup/stage-geometry';
 
 import { VIDEO_ITEM_ID, type ItemFrame } from '../item-frame';
+import { MissingPlaceholder } from './missing-placeholder';
 
 interface VideoLayerProps {
   video: VideoOverlay;
@@ -18,9 +20,15 @@ export const VideoLayer = memo(function VideoLayer({
   viewport,
   Frame,
 }: VideoLayerProps): ReactElement {
+  const isMissing = useIsMissing(video);
+  const box = getVideoBox(video, viewport);
   return (
-    <Frame kind="video" id={VIDEO_ITEM_ID} box={getVideoBox(video, viewport)}>
-      {picture}
+    <Frame kind="video" id={VIDEO_ITEM_ID} box={box}>
+      {isMissing ? (
+        <MissingPlaceholder icon="videocam-off-outline" size={box} />
+      ) : (
+        picture
+      )}
     </Frame>
   );
 });

@@ -1,0 +1,165 @@
+import { useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, View, type LayoutChangeEvent } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { sortTopFirst } from '@/commands/overlays';
+import { useSetup } from '@/components/app/app-context';
+import { useInteraction, useIsSliderHeld } from '@/components/ui';
+import type { Overlay } from '@/setup/schema';
+
+import { HANDLE_OFFSET } from './list-drag';
+import { DraggedOverlayCard, OverlayCard } from './overlay-card';
+import {
+  useOverlayDrag,
+  type ListMetrics,
+  type OverlayDrag,
+} from './use-overlay-drag';
+
+/** In list heights. A drag widens it, or its row would unmount off screen. */
+const RENDER_WINDOW = { idle: 5, dragging: 201 };
+
+interface OverlayListProps {
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+function FloatingCard({
+  overlay,
+  pointerY,
+}: {
+  overlay: Overlay;
+  pointerY: SharedValue<number>;
+}): ReactElement {
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: pointerY.get() - HANDLE_OFFSET }],
+  }));
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute inset-0 pl-9 pr-3">
+      <Animated.View style={animatedStyle}>
+        <DraggedOverlayCard overlay={overlay} />
+      </Animated.View>
+    </View>
+  );
+}
+
+/** The line in the gap where the dragged row will land. */
+function DropIndicator({ drag }: { drag: OverlayDrag }): ReactElement {
+  const edgeClass =
+    drag.dropIndex < drag.sourceIndex ? '-top-0.5' : '-bottom-0.5';
+  return (
+    <View
+      className={`absolute inset-x-1 h-1 rounded-full bg-primaryText ${edgeClass}`}
+    />
+  );
+}
+
+/** A virtualized list of the overlays, top layer first. */
+export function OverlayList({
+  header,
+  emptyState,
+}: OverlayListProps): ReactElement {
+  const { store } = useInteraction();
+  const isSliderHeld = useIsSliderHeld();
+  const storedOverlays = useSetup(setup => setup.overlays);
+  const overlays = useMemo(
+    () => sortTopFirst(storedOverlays),
+    [storedOverlays],
+  );
+  const frameRef = useRef<View>(null);
+  const listRef = useRef<FlatList<Overlay>>(null);
+  const metricsRef = useRef<ListMetrics>({
+    top: 0,
+    height: 0,
+    contentHeight: 0,
+    scrollOffset: 0,
+    rowHeights: new Map(),
+  });
+  const { drag, pointerY, createDragGesture } = useOverlayDrag(
+    listRef,
+    metricsRef,
+  );
+  const draggedOverlay = overlays.find(({ id }) => id === drag?.overlayId);
+
+  /** The sheet moves without a layout event, so this runs at each touch. */
+  function measureTop(): boolean {
+    frameRef.current?.measureInWindow((_x, y) => (metricsRef.current.top = y));
+    return false;
+  }
+
+  /** The soft keyboard shrinks the list, which may cover the focused field. */
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { height } = nativeEvent.layout;
+    metricsRef.current.height = height;
+    frameRef.current?.measureInWindow((_listX, listY) =>
+      store
+        .getState()
+        .focusedField?.measureInWindow((_x, y, _width, fieldHeight) => {
+          const distance = y - listY - (height - fieldHeight) / 2;
+          listRef.current?.scrollToOffset({
+            offset: Math.max(0, metricsRef.current.scrollOffset + distance),
+          });
+        }),
+    );
+  }
+
+  return (
+    <View
+      ref={frameRef}
+      collapsable={false}
+      className="flex-1 overflow-hidden"
+      onLayout={handleLayout}
+      onStartShouldSetResponderCapture={measureTop}>
+      <FlatList
+        ref={listRef}
+        data={overlays}
+        extraData={drag}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        contentContainerClassName="grow px-4 pb-3 pt-1"
+        keyboardShouldPersistTaps="handled"
+        scrollEnabled={!isSliderHeld && !draggedOverlay}
+        initialNumToRender={8}
+        windowSize={
+          draggedOverlay ? RENDER_WINDOW.dragging : RENDER_WINDOW.idle
+        }
+        removeClippedSubviews={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          (metricsRef.current.scrollOffset = nativeEvent.contentOffset.y)
+        }
+        onContentSizeChange={(_width, height) =>
+          (metricsRef.current.contentHeight = height)
+        }
+        renderItem={({ item, index }) => (
+          <View
+            collapsable={false}
+            className={`py-1.5 ${item === draggedOverlay ? 'opacity-40' : 'opacity-100'}`}
+            onLayout={({ nativeEvent }) =>
+              metricsRef.current.rowHeights.set(
+                item.id,
+                nativeEvent.layout.height,
+              )
+            }>
+            <OverlayCard
+              overlay={item}
+              index={index}
+              overlayCount={overlays.length}
+              createDragGesture={createDragGesture}
+            />
+            {drag?.dropIndex === index && item !== draggedOverlay && (
+              <DropIndicator drag={drag} />
+            )}
+          </View>
+        )}
+      />
+      {draggedOverlay && (
+        <FloatingCard overlay={draggedOverlay} pointerY={pointerY} />
+      )}
+    </View>
+  );
+}

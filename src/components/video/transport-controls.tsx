@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  changeVideoSettings,
+  rewindVideo,
+  toggleVideo,
+} from '@/commands/video';
+import { useApp } from '@/components/app/app-context';
+import { Button, IconButton } from '@/components/ui';
+import type { VideoOverlay } from '@/setup/schema';
+
+export function TransportControls({
+  video,
+}: {
+  video: VideoOverlay;
+}): ReactElement {
+  const app = useApp();
+  const { t } = useTranslation();
+  const { playing, loop, muted } = video;
+  return (
+    <View className="flex-row flex-wrap items-center gap-2 pb-4 pt-1">
+      <IconButton
+        size="large"
+        icon="play-skip-back"
+        label={t('video.rewind')}
+        onPress={() => rewindVideo(app)}
+      />
+      <View className="grow">
+        <Button
+          variant="primary"
+          icon={playing ? 'pause' : 'play'}
+          label={t(playing ? 'video.pause' : 'video.play')}
+          onPress={() => toggleVideo(app)}
+        />
+      </View>
+      <IconButton
+        size="large"
+        icon="repeat"
+        label={t('video.loop')}
+        isOn={loop}
+        onPress={() => changeVideoSettings(app, { loop: !loop })}
+      />
+      <IconButton
+        size="large"
+        icon={muted ? 'volume-mute-outline' : 'volume-high-outline'}
+        label={t('video.mute')}
+        isOn={muted}
+        onPress={() => changeVideoSettings(app, { muted: !muted })}
+      />
+    </View>
+  );
+}
