@@ -13,6 +13,7 @@ import { createBrowserMediaDecoder } from './media-decoder';
 import { createBrowserMediaPicker } from './media-picker';
 import { createBrowserPhotoLibrary } from './photo-library';
 import { openRelayUdpSocket } from './relay-udp-socket';
+import { createBrowserSecondDisplay } from './second-display';
 import { createBrowserVideoPlayer } from './video-player';
 import { createBrowserViewCapture } from './view-capture';
 
@@ -47,6 +48,7 @@ export async function createBrowserServices(): Promise<Services> {
     oscTransport: createUdpOscTransport(openRelayUdpSocket),
     photoLibrary: createBrowserPhotoLibrary(fileStorage),
     screenControl,
+    secondDisplay: createBrowserSecondDisplay(),
     videoPlayer: createBrowserVideoPlayer(),
     viewCapture: createBrowserViewCapture(),
   };

@@ -3,6 +3,7 @@ import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { findChromium } from '../e2e/support/chromium';
 import { THEME_COLORS } from '../src/config/tokens';
 
 const ICON_DIRECTORY = path.join(__dirname, '../src/assets/app-icon');
@@ -23,9 +24,7 @@ const ICONS = [
 ];
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: '/usr/bin/chromium',
-  });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({
     viewport: { width: ICON_SIZE, height: ICON_SIZE },
   });

@@ -1,6 +1,35 @@
-import type { AppInstance } from '@/commands/app-instance';
-import type { Unsubscribe } from '@/services/subscription';
+import {
+  combineSubscriptions,
+  type Unsubscribe,
+} from '@/services/subscription';
+import { getDisplayScene } from '@/setup/display-scene';
 
-export function startSecondDisplay(_app: AppInstance): Unsubscribe {
-  return () => {};
+import type { AppInstance } from './app-instance';
+
+/** Keeps a second display, while there is one, in step with the setup. */
+export function startSecondDisplay(app: AppInstance): Unsubscribe {
+  const { services, stores } = app;
+  let drawnSceneJson: string | null = null;
+
+  function drawSceneIfChanged(): void {
+    const { metrics } = stores.secondDisplay.getState();
+    if (!metrics) {
+      drawnSceneJson = null;
+      return;
+    }
+    const scene = getDisplayScene(stores.setup.getState(), metrics);
+    const sceneJson = JSON.stringify(scene);
+    if (sceneJson !== drawnSceneJson) {
+      drawnSceneJson = sceneJson;
+      services.secondDisplay.drawScene(scene);
+    }
+  }
+
+  return combineSubscriptions([
+    stores.setup.subscribe(drawSceneIfChanged),
+    stores.secondDisplay.subscribe(drawSceneIfChanged),
+    services.secondDisplay.subscribeToMetrics(metrics =>
+      stores.secondDisplay.setState({ metrics }),
+    ),
+  ]);
 }

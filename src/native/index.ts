@@ -15,6 +15,7 @@ import { createNativeMediaDecoder } from './media-decoder';
 import { createNativeMediaPicker } from './media-picker';
 import { createNativePhotoLibrary } from './photo-library';
 import { createNativeScreenControl } from './screen-control';
+import { createNativeSecondDisplay } from './second-display';
 import { openUdpSocket } from './udp-socket';
 import { createNativeVideoPlayer } from './video-player';
 import { createNativeViewCapture } from './view-capture';
@@ -36,6 +37,7 @@ export function createNativeServices(): Services {
     oscTransport: createUdpOscTransport(openUdpSocket),
     photoLibrary: createNativePhotoLibrary(fileStorage),
     screenControl: createNativeScreenControl(),
+    secondDisplay: createNativeSecondDisplay(),
     videoPlayer: createNativeVideoPlayer(),
     viewCapture: createNativeViewCapture(),
   };

@@ -14,6 +14,7 @@ import type { MediaDecoder } from './media-decoder';
 import type { MediaPicker } from './media-picker';
 import type { OscTransport } from './osc-transport';
 import type { PhotoLibrary } from './photo-library';
+import type { SecondDisplay } from './second-display';
 import type { VideoPlayer } from './video-player';
 import type { ViewCapture } from './view-capture';
 
@@ -33,6 +34,7 @@ export interface Services {
   oscTransport: OscTransport;
   photoLibrary: PhotoLibrary;
   screenControl: ScreenControl;
+  secondDisplay: SecondDisplay;
   videoPlayer: VideoPlayer;
   viewCapture: ViewCapture;
 }

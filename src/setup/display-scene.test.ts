@@ -72,8 +72,10 @@ test('draws the frame marker as four guides and a crosshair', () => {
   ]);
 });
 
-test('omits hidden markers', () => {
-  expect(getScene({ markersHidden: true }).shapes).toEqual([]);
+test('omits the markers and the frame marker while they are hidden', () => {
+  const frame = { ...DEFAULT_SETUP.frame, enabled: true };
+
+  expect(getScene({ markersHidden: true, frame }).shapes).toEqual([]);
 });
 
 test('is black and empty during blackout', () => {

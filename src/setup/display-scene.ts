@@ -61,6 +61,20 @@ function getMarkerDisplayShapes(
   );
 }
 
+function getDisplayShapes(setup: Setup, viewport: Viewport): DisplayShape[] {
+  const frameRects = setup.frame.enabled
+    ? getFrameRects(setup.frame, setup.markerStroke, viewport)
+    : [];
+  return [
+    ...setup.markers.flatMap(marker =>
+      getMarkerDisplayShapes(marker, setup, viewport),
+    ),
+    ...frameRects.map(rect =>
+      toDisplayShape({ kind: 'rect', ...rect }, ORIGIN),
+    ),
+  ];
+}
+
 export function getDisplayScene(
   setup: Setup,
   metrics: DisplayMetrics,
@@ -69,20 +83,9 @@ export function getDisplayScene(
     return BLACKOUT_SCENE;
   }
   const viewport = { ...metrics, pointScale: 1 };
-  const markers = setup.markersHidden ? [] : setup.markers;
-  const frameRects = setup.frame.enabled
-    ? getFrameRects(setup.frame, setup.markerStroke, viewport)
-    : [];
   return {
     backgroundColor: getBackdropColor(setup),
     shapeColor: getMarkerColor(setup),
-    shapes: [
-      ...markers.flatMap(marker =>
-        getMarkerDisplayShapes(marker, setup, viewport),
-      ),
-      ...frameRects.map(rect =>
-        toDisplayShape({ kind: 'rect', ...rect }, ORIGIN),
-      ),
-    ],
+    shapes: setup.markersHidden ? [] : getDisplayShapes(setup, viewport),
   };
 }

@@ -1,5 +1,18 @@
-export type SecondDisplayStores = object;
+import { createStore, type StoreApi } from 'zustand';
+
+import type { DisplayMetrics } from '@/services/second-display';
+
+interface SecondDisplayState {
+  /** Null while no second display is present. */
+  metrics: DisplayMetrics | null;
+}
+
+export interface SecondDisplayStores {
+  secondDisplay: StoreApi<SecondDisplayState>;
+}
 
 export function createSecondDisplayStores(): SecondDisplayStores {
-  return {};
+  return {
+    secondDisplay: createStore<SecondDisplayState>(() => ({ metrics: null })),
+  };
 }

@@ -3,43 +3,37 @@ import type {
   DisplayScene,
   SecondDisplay,
 } from '@/services/second-display';
+import type { Unsubscribe } from '@/services/subscription';
 
-export interface FakeSecondDisplay extends SecondDisplay {
+type MetricsListener = (metrics: DisplayMetrics | null) => void;
+
+export class FakeSecondDisplay implements SecondDisplay {
   /** Null while the display is absent, or present and still black. */
-  visibleScene: DisplayScene | null;
-  drawCount: number;
+  visibleScene: DisplayScene | null = null;
+  drawCount = 0;
+
+  private metrics: DisplayMetrics | null = null;
+  private readonly listeners = new Set<MetricsListener>();
+
   /** Connects or resizes the display. Null disconnects it. */
-  setMetrics(metrics: DisplayMetrics | null): void;
-}
+  setMetrics(metrics: DisplayMetrics | null): void {
+    this.metrics = metrics;
+    if (!metrics) {
+      this.visibleScene = null;
+    }
+    this.listeners.forEach(listener => listener(metrics));
+  }
 
-export function createFakeSecondDisplay(): FakeSecondDisplay {
-  const listeners = new Set<(metrics: DisplayMetrics | null) => void>();
-  let currentMetrics: DisplayMetrics | null = null;
+  subscribeToMetrics(listener: MetricsListener): Unsubscribe {
+    this.listeners.add(listener);
+    if (this.metrics) {
+      listener(this.metrics);
+    }
+    return () => this.listeners.delete(listener);
+  }
 
-  const display: FakeSecondDisplay = {
-    visibleScene: null,
-    drawCount: 0,
-
-    setMetrics(metrics) {
-      currentMetrics = metrics;
-      if (!metrics) {
-        display.visibleScene = null;
-      }
-      listeners.forEach(listener => listener(metrics));
-    },
-
-    subscribeToMetrics(listener) {
-      listeners.add(listener);
-      if (currentMetrics) {
-        listener(currentMetrics);
-      }
-      return () => listeners.delete(listener);
-    },
-
-    drawScene(scene) {
-      display.drawCount += 1;
-      display.visibleScene = currentMetrics ? scene : null;
-    },
-  };
-  return display;
+  drawScene(scene: DisplayScene): void {
+    this.drawCount += 1;
+    this.visibleScene = this.metrics ? scene : null;
+  }
 }

@@ -12,6 +12,7 @@ import { FakeMediaDecoder } from './fake-media-decoder';
 import { FakeMediaPicker } from './fake-media-picker';
 import { FakeOscTransport } from './fake-osc-transport';
 import { FakePhotoLibrary } from './fake-photo-library';
+import { FakeSecondDisplay } from './fake-second-display';
 import { FakeVideoPlayer } from './fake-video-player';
 import { FakeViewCapture } from './fake-view-capture';
 import { MemoryFileStorage } from './memory-file-storage';
@@ -42,6 +43,7 @@ export function createFakeServices({
     oscTransport: new FakeOscTransport(),
     photoLibrary: new FakePhotoLibrary(fileStorage),
     screenControl: new FakeScreenControl(),
+    secondDisplay: new FakeSecondDisplay(),
     videoPlayer: new FakeVideoPlayer(),
     viewCapture: new FakeViewCapture(),
   } satisfies Services;
