@@ -5,10 +5,13 @@ import {
   setBrightness,
   toggleBlackout,
 } from '@/commands/backdrop';
+import { loadPreset } from '@/commands/load-preset';
 import { lockStage, unlockStage } from '@/commands/lock';
 import { addMarker, clearMarkers, setMarkersHidden } from '@/commands/markers';
 import { closeMenu, openMenu } from '@/commands/menu';
+import { findPresetByName } from '@/commands/preset-index';
 import { resetTake } from '@/commands/reset-take';
+import { startTake, stopTake } from '@/commands/takes';
 import {
   pauseVideo,
   playVideo,
@@ -21,6 +24,7 @@ import type { OscMessage } from '@/services/osc-transport';
 import {
   parseBrightness,
   parseColor,
+  parseNameCandidates,
   parseNormalizedColor,
   parsePosition,
 } from './arguments';
@@ -41,6 +45,21 @@ export interface OscCommand {
     app: AppInstance,
     message: OscMessage,
   ): CommandResult | Promise<CommandResult>;
+}
+
+function loadNamedPreset(
+  app: AppInstance,
+  message: OscMessage,
+): CommandResult | Promise<CommandResult> {
+  const preset = parseNameCandidates(message)
+    .map(name => findPresetByName(app, name))
+    .find(Boolean);
+  if (!preset) {
+    return 'preset_not_found';
+  }
+  return loadPreset(app, preset.id).then(result =>
+    result === 'ok' ? result : 'preset_not_found',
+  );
 }
 
 export const OSC_COMMANDS: readonly OscCommand[] = [
@@ -155,6 +174,27 @@ export const OSC_COMMANDS: readonly OscCommand[] = [
     descriptionKey: 'remote.commands.videoRewind',
     feedback: '/video/state',
     run: rewindVideo,
+  },
+  {
+    address: '/preset/load',
+    parameters: 'name',
+    descriptionKey: 'remote.commands.presetLoad',
+    feedback: '/preset/state',
+    run: loadNamedPreset,
+  },
+  {
+    address: '/take/start',
+    parameters: '',
+    descriptionKey: 'remote.commands.takeStart',
+    feedback: '/take/state',
+    run: startTake,
+  },
+  {
+    address: '/take/stop',
+    parameters: '',
+    descriptionKey: 'remote.commands.takeStop',
+    feedback: '/take/state',
+    run: stopTake,
   },
   {
     address: '/take/reset',

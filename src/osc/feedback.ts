@@ -15,7 +15,12 @@ export const STATE_READERS = {
   '/marker/visible/state': ({ setup }) => [
     Number(!setup.getState().markersHidden),
   ],
+  '/preset/state': ({ presetIndex }) => {
+    const { presets, baseline } = presetIndex.getState();
+    return [presets.find(({ id }) => id === baseline?.presetId)?.name ?? ''];
+  },
   '/lock/state': ({ ui }) => [Number(ui.getState().isLocked)],
+  '/take/state': ({ takes }) => [takes.getState().recording ? 1 : 0],
 } satisfies Record<string, (stores: Stores) => OscArgument[]>;
 
 export type StateAddress = keyof typeof STATE_READERS;
