@@ -6,6 +6,7 @@ import { DialogHost } from '@/components/app/dialog-host';
 import { ToastHost } from '@/components/app/toast-host';
 import { CaptureHost } from '@/components/export/capture-host';
 import { HiddenTextInput } from '@/components/keyboard/hidden-text-input';
+import { EditToolbar } from '@/components/stage/edit/edit-toolbar';
 import { FirstLaunchHint } from '@/components/stage/first-launch-hint';
 import { LiveStage } from '@/components/stage/live-stage';
 import { HeldSliderOverlay } from '@/components/ui';
@@ -16,6 +17,7 @@ export function StageScreen(): ReactElement {
   const { screenControl } = useApp().services;
   return (
     <View
+      testID="stage-screen"
       className="flex-1 overflow-hidden"
       onLayout={() => screenControl.hideSplash()}>
       {/* These two lie under the opaque Stage and are never seen. */}
@@ -24,6 +26,7 @@ export function StageScreen(): ReactElement {
       <LiveStage />
       <FirstLaunchHint />
       <Menu />
+      <EditToolbar />
       <HeldSliderOverlay />
       <DialogHost />
       <ToastHost />

@@ -11,7 +11,7 @@ import {
 } from 'react';
 
 import { useApp, useUi } from '@/components/app/app-context';
-import { MenuFade, Sheet, SidePanel } from '@/components/menu/menu-panel';
+import { MenuLayer, Sheet, SidePanel } from '@/components/menu/menu-panel';
 import { TabBar } from '@/components/menu/tab-bar';
 import { useViewport } from '@/components/stage/use-viewport';
 import { useKeyboardHeight } from '@/components/ui';
@@ -74,7 +74,7 @@ function OpenMenu(): ReactElement {
   const isSidePanel = width > height || width >= MIN_TABLET_WIDTH;
   const Panel = isSidePanel ? SidePanel : Sheet;
   return (
-    <MenuFade>
+    <MenuLayer>
       <Panel keyboardHeight={keyboardHeight}>
         <Tabs.Navigator
           initialRouteName={activeTab}
@@ -101,7 +101,7 @@ function OpenMenu(): ReactElement {
           ))}
         </Tabs.Navigator>
       </Panel>
-    </MenuFade>
+    </MenuLayer>
   );
 }
 

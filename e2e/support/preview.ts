@@ -102,6 +102,14 @@ export class Preview {
       .tap();
   }
 
+  /** Scrolls this text to the middle of its tab. */
+  async scrollTo(text: string): Promise<void> {
+    await this.page
+      .getByText(text, { exact: true })
+      .last()
+      .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  }
+
   async submitField(name: string, text: string): Promise<void> {
     const field = this.page.getByRole('textbox', { name, exact: true });
     await field.fill(text);

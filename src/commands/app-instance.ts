@@ -16,6 +16,8 @@ export interface AppInstance {
   cueQueue: TaskQueue;
   /** Serializes changes to media and preset files, cleanup included. */
   fileQueue: TaskQueue;
+  /** Serializes changes to take files, which must not wait for a long import. */
+  takeQueue: TaskQueue;
 }
 
 export async function createAppInstance(
@@ -34,5 +36,6 @@ export async function createAppInstance(
     i18n,
     cueQueue: new TaskQueue(),
     fileQueue: new TaskQueue(),
+    takeQueue: new TaskQueue(),
   };
 }

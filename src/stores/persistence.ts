@@ -43,7 +43,7 @@ export class Persistence {
     defaultState: State,
   ): Promise<StoreApi<State>> {
     this.loadedNames.push(name);
-    const initialState = (await this.readState(name, schema)) ?? defaultState;
+    const initialState = await this.readState(name, schema, defaultState);
     const store = createStore<State>(() => initialState);
     store.subscribe(state => this.scheduleWrite(name, state));
     return store;
@@ -73,28 +73,33 @@ export class Persistence {
   private async readState<State>(
     name: string,
     schema: z.ZodType<State>,
-  ): Promise<State | null> {
+    defaultState: State,
+  ): Promise<State> {
+    // A second attempt, since the defaults would soon overwrite a good value.
+    const readText = (): Promise<string | null> =>
+      this.storage.getItem(getStorageKey(name));
+    let text: string | null = null;
     try {
-      const text = await this.storage.getItem(getStorageKey(name));
+      text = await readText().catch(readText);
       return text === null
-        ? null
+        ? defaultState
         : schema.parse(recordSchema.parse(JSON.parse(text)).state);
     } catch {
       this.unreadableNames.push(name);
-      // The app must launch even when the backup cannot be read or written.
-      await this.backUpStoredText(name).catch(() => {});
-      return null;
-    }
-  }
-
-  private async backUpStoredText(name: string): Promise<void> {
-    const text = await this.storage.getItem(getStorageKey(name));
-    if (text !== null) {
-      await this.storage.setItem(getBackupKey(name), text);
+      if (text !== null) {
+        await this.storage.setItem(getBackupKey(name), text).then(
+          () => this.scheduleWrite(name, defaultState),
+          // Without a backup, the unreadable value stays under its own key.
+          () => {},
+        );
+      }
+      return defaultState;
     }
   }
 
   private scheduleWrite(name: string, state: unknown): void {
+    // Stores are written in the order of their last change.
+    this.unsavedStates.delete(name);
     this.unsavedStates.set(name, state);
     clearTimeout(this.debounceTimer);
     this.debounceTimer = setTimeout(() => this.flush(), WRITE_DEBOUNCE_MS);

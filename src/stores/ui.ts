@@ -52,6 +52,8 @@ export interface UiState {
   fileTask: FileTask | null;
   /** Each increment returns swiped markers to their stored positions. */
   swipeResetCount: number;
+  /** Each increment brings back a dismissed soft keyboard. */
+  keyboardRequestCount: number;
 }
 
 export const INITIAL_UI_STATE: UiState = {
@@ -66,4 +68,5 @@ export const INITIAL_UI_STATE: UiState = {
   dialogs: [],
   fileTask: null,
   swipeResetCount: 0,
+  keyboardRequestCount: 0,
 };

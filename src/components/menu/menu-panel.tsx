@@ -6,12 +6,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, type GestureType } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type AnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -43,6 +44,13 @@ interface PanelProps {
   children: ReactNode;
 }
 
+function useSliderFadeStyle(): AnimatedStyle<ViewStyle> {
+  const isSliderHeld = useIsSliderHeld();
+  return useAnimatedStyle(() => ({
+    opacity: withTiming(isSliderHeld ? 0 : 1, TIMING),
+  }));
+}
+
 /** The Menu on a portrait phone. Its header drags it up, down or away. */
 export function Sheet({ keyboardHeight, children }: PanelProps): ReactElement {
   const app = useApp();
@@ -54,6 +62,7 @@ export function Sheet({ keyboardHeight, children }: PanelProps): ReactElement {
   const mustExpand = isReading || keyboardHeight > 0;
   const restingTop = isExpanded || mustExpand ? expandedTop : collapsedTop;
   const top = useSharedValue(height);
+  const fadeStyle = useSliderFadeStyle();
 
   useEffect(() => top.set(withTiming(restingTop, TIMING)), [top, restingTop]);
 
@@ -90,7 +99,7 @@ export function Sheet({ keyboardHeight, children }: PanelProps): ReactElement {
   }));
 
   return (
-    <Animated.View style={[styles.sheet, positionStyle]}>
+    <Animated.View style={[styles.sheet, positionStyle, fadeStyle]}>
       <View
         className="flex-1 overflow-hidden rounded-t-sheet bg-background"
         style={{ paddingBottom: keyboardHeight }}>
@@ -106,6 +115,7 @@ export function SidePanel({
   children,
 }: PanelProps): ReactElement {
   const { width, insets } = useViewport();
+  const fadeStyle = useSliderFadeStyle();
   const offset = useSharedValue(PANEL_SLIDE_DISTANCE);
   useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
   const slideStyle = useAnimatedStyle(() => ({
@@ -116,7 +126,8 @@ export function SidePanel({
     width * MAX_PANEL_RATIO,
   );
   return (
-    <Animated.View style={[styles.panel, { width: panelWidth }, slideStyle]}>
+    <Animated.View
+      style={[styles.panel, { width: panelWidth }, slideStyle, fadeStyle]}>
       <View
         className="flex-1 overflow-hidden rounded-l-sheet bg-background"
         style={{ paddingBottom: keyboardHeight }}>
@@ -126,31 +137,23 @@ export function SidePanel({
   );
 }
 
-/** Hides the Menu, state intact, in edit mode and while a slider is held. */
-export function MenuFade({ children }: { children: ReactNode }): ReactElement {
+/** Edit mode moves the Menu off screen, where it keeps its scroll position. */
+export function MenuLayer({ children }: { children: ReactNode }): ReactElement {
   const isEditing = useUi(ui => ui.editTarget !== null);
   const hasDialog = useUi(ui => ui.dialogs.length > 0);
-  const isHidden = useIsSliderHeld() || isEditing;
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isHidden ? 0 : 1, TIMING),
-  }));
   return (
-    <Animated.View
+    <View
       testID="menu"
       aria-hidden={isEditing || hasDialog}
-      style={[
-        StyleSheet.absoluteFill,
-        isEditing ? styles.untouchable : styles.touchable,
-        fadeStyle,
-      ]}>
+      className={`absolute top-0 h-full w-full ${isEditing ? 'left-full' : 'left-0'}`}
+      style={styles.layer}>
       {children}
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   panel: { position: 'absolute', top: 0, right: 0, bottom: 0 },
-  touchable: { pointerEvents: 'box-none' },
-  untouchable: { pointerEvents: 'none' },
+  layer: { pointerEvents: 'box-none' },
 });

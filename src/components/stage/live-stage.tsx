@@ -9,12 +9,13 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { openMenu } from '@/commands/menu';
 import { useApp, useSetup, useUi } from '@/components/app/app-context';
+import type { StageItem } from '@/setup/edit-geometry';
 import type { Viewport } from '@/setup/stage-geometry';
 
 import { EditSurface } from './edit/edit-surface';
 import { LiveFrame } from './live-frame';
 import { StageLayers } from './stage-layers';
-import { StageMotionContext, type StageItem } from './stage-motion';
+import { StageMotionContext } from './stage-motion';
 import { SwipeSurface } from './swipe-surface';
 import { useTouchGesture } from './use-touch-gesture';
 import { useViewport } from './use-viewport';

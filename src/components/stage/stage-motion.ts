@@ -1,12 +1,8 @@
 import { createContext, use } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { ItemBox, Point } from '@/setup/stage-geometry';
-
-export interface StageItem {
-  id: string;
-  box: ItemBox;
-}
+import type { StageItem } from '@/setup/edit-geometry';
+import type { Point } from '@/setup/stage-geometry';
 
 /** What moves on the UI thread, without a React commit. */
 export interface StageMotion {

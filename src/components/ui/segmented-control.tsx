@@ -5,6 +5,7 @@ import type { IconName } from '@/config/icons';
 
 import { Choice, ChoiceGroup } from './choice';
 import { Icon } from './icon';
+import { Row } from './row';
 import { Text } from './text';
 
 export interface Segment<Value> {
@@ -57,12 +58,13 @@ export function SegmentedControl<Value>({
 }
 
 /** A SegmentedControl under its visible label, as one row of a Card. */
-export function SegmentedRow<Value>(
-  props: SegmentedControlProps<Value>,
-): ReactElement {
+export function SegmentedRow<Value>({
+  detail,
+  ...props
+}: SegmentedControlProps<Value> & { detail?: string }): ReactElement {
   return (
-    <View className="gap-2 py-3">
-      <Text>{props.label}</Text>
+    <View className="pb-3">
+      <Row label={props.label} detail={detail} />
       <SegmentedControl {...props} />
     </View>
   );

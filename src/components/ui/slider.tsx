@@ -42,7 +42,9 @@ function GradientFill({ colors }: { colors: [string, string] }): ReactElement {
 
 function renderThumb(): ReactElement {
   return (
-    <View className="h-11 w-11 items-center justify-center">
+    <View
+      testID="slider-thumb"
+      className="h-11 w-11 items-center justify-center">
       <View className="h-6 w-6 rounded-full bg-white" style={styles.thumb} />
     </View>
   );
