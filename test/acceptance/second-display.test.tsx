@@ -1,9 +1,13 @@
+import { act, screen } from '@testing-library/react-native';
+
 import { createFakeServices } from '../fakes/fake-services';
 import { launchApp } from '../support/launch-app';
 import {
   LANDSCAPE_DISPLAY,
+  openTab,
   PORTRAIT_DISPLAY,
   pressKey,
+  renderApp,
 } from '../support/render-app';
 
 const CORNER_MARKER = { id: 'corner', x: 1, y: 1, isCorner: true };
@@ -64,4 +68,23 @@ test('sends nothing for a change that the second display does not show', async (
   await pressKey(launched, 'k', true);
 
   expect(launched.display.drawCount).toBe(1);
+});
+
+test('shows a connected second display in Settings', async () => {
+  const launched = await renderApp();
+  await openTab(launched, 'Settings');
+
+  act(() => launched.services.secondDisplay.setMetrics(LANDSCAPE_DISPLAY));
+
+  expect(screen.getByText('Second display connected')).toBeOnTheScreen();
+});
+
+test('drops the second display from Settings when it is disconnected', async () => {
+  const launched = await renderApp();
+  launched.services.secondDisplay.setMetrics(LANDSCAPE_DISPLAY);
+  await openTab(launched, 'Settings');
+
+  act(() => launched.services.secondDisplay.setMetrics(null));
+
+  expect(screen.queryByText('Second display connected')).toBeNull();
 });
