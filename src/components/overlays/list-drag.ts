@@ -1,29 +1,29 @@
 /** A row being dragged through a scrolling list. Lengths are in points. */
 
-/** The handle's center, from the top of its row. */
-export const HANDLE_OFFSET = 36;
+/** A collapsed row and its gap, which is also the size of the dragged copy. */
+export const ROW_HEIGHT = 86;
 
 const SCROLL_EDGE_HEIGHT = 48;
 const MAX_SCROLL_STEP = 14;
 
-/** The index that the row at `sourceIndex` gets when dropped `distance` away. */
+/** A row is passed once the dragged copy's leading edge crosses its center. */
 export function getDropIndex(
   rowHeights: number[],
   sourceIndex: number,
   distance: number,
 ): number {
   let top = 0;
-  let handleY = 0;
+  let leadingEdge = 0;
   const otherCenters: number[] = [];
   rowHeights.forEach((height, index) => {
     if (index === sourceIndex) {
-      handleY = top + HANDLE_OFFSET + distance;
+      leadingEdge = top + distance + (distance > 0 ? ROW_HEIGHT : 0);
     } else {
       otherCenters.push(top + height / 2);
     }
     top += height;
   });
-  return otherCenters.filter(center => center < handleY).length;
+  return otherCenters.filter(center => center < leadingEdge).length;
 }
 
 /** Points to scroll in one frame: more, the nearer the pointer is to an edge. */

@@ -18,7 +18,7 @@ import {
 } from '@/components/media/media-dialogs';
 import { MediaSummary } from '@/components/media/media-summary';
 import { useIsMissing, useMedia } from '@/components/media/use-media';
-import { Button, ButtonRow, Icon } from '@/components/ui';
+import { Button, Icon } from '@/components/ui';
 import type { Overlay } from '@/setup/schema';
 
 import { OpacityRow } from './opacity-row';
@@ -60,20 +60,24 @@ function OverlayControls({ overlay }: { overlay: Overlay }): ReactElement {
         opacity={overlay.opacity}
         onChange={opacity => setOverlayOpacity(app, id, opacity)}
       />
-      <ButtonRow>
-        <Button
-          size="small"
-          icon="move-outline"
-          label={t('media.place')}
-          onPress={() => startEditing(app, { kind: 'overlay', id })}
-        />
-        <Button
-          size="small"
-          icon="trash-outline"
-          label={t('common.delete')}
-          onPress={confirmDeletion}
-        />
-      </ButtonRow>
+      <View className="flex-row flex-wrap gap-x-2">
+        <View className="max-w-full grow">
+          <Button
+            size="small"
+            icon="move-outline"
+            label={t('media.place')}
+            onPress={() => startEditing(app, { kind: 'overlay', id })}
+          />
+        </View>
+        <View className="max-w-full grow">
+          <Button
+            size="small"
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={confirmDeletion}
+          />
+        </View>
+      </View>
     </View>
   );
 }
@@ -85,7 +89,7 @@ export function DraggedOverlayCard({
   overlay: Overlay;
 }): ReactElement {
   return (
-    <View className="flex-row items-center rounded-card border border-primaryText bg-card pl-4 opacity-90">
+    <View className="my-1.5 flex-row items-center rounded-card border border-primaryText bg-card pl-4">
       <MediaSummary file={overlay} thumbnailFit="contain" />
       <DragHandle />
     </View>

@@ -10,7 +10,7 @@ import { useSetup } from '@/components/app/app-context';
 import { useInteraction, useIsSliderHeld } from '@/components/ui';
 import type { Overlay } from '@/setup/schema';
 
-import { HANDLE_OFFSET } from './list-drag';
+import { ROW_HEIGHT } from './list-drag';
 import { DraggedOverlayCard, OverlayCard } from './overlay-card';
 import {
   useOverlayDrag,
@@ -34,7 +34,7 @@ function FloatingCard({
   pointerY: SharedValue<number>;
 }): ReactElement {
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: pointerY.get() - HANDLE_OFFSET }],
+    transform: [{ translateY: pointerY.get() - ROW_HEIGHT / 2 }],
   }));
   return (
     <View

@@ -14,10 +14,7 @@ import { useApp } from '@/components/app/app-context';
 import { clampToRange } from '@/setup/limits';
 import type { Overlay } from '@/setup/schema';
 
-import { getDropIndex, getScrollStep } from './list-drag';
-
-/** A collapsed row and its gap, for rows that have not been laid out yet. */
-const ESTIMATED_ROW_HEIGHT = 86;
+import { getDropIndex, getScrollStep, ROW_HEIGHT } from './list-drag';
 
 /** The list's latest measurements, in points. `top` is in the window. */
 export interface ListMetrics {
@@ -64,7 +61,7 @@ export function useOverlayDrag(
         const { top, scrollOffset, rowHeights } = metricsRef.current;
         const sourceIndex = ids.indexOf(overlayId);
         const nextDropIndex = getDropIndex(
-          ids.map(id => rowHeights.get(id) ?? ESTIMATED_ROW_HEIGHT),
+          ids.map(id => rowHeights.get(id) ?? ROW_HEIGHT),
           sourceIndex,
           finger.translationY + scrollOffset - startScrollOffset,
         );
@@ -90,12 +87,18 @@ export function useOverlayDrag(
           listRef.current?.scrollToOffset({ offset, animated: false });
           updateDrag();
         }
-        frameRequest.current = requestAnimationFrame(scrollNearEdges);
+        // A preset load can remove the row, and then the gesture never ends.
+        if (
+          app.stores.setup
+            .getState()
+            .overlays.some(({ id }) => id === overlayId)
+        ) {
+          frameRequest.current = requestAnimationFrame(scrollNearEdges);
+        }
       }
 
       return (
         Gesture.Pan()
-          .withTestId(`reorder-${overlayId}`)
           .runOnJS(true)
           // It must start before the list takes the touch for a scroll.
           .minDistance(1)

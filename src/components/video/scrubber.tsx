@@ -51,7 +51,7 @@ export function Scrubber({ video }: { video: VideoOverlay }): ReactElement {
     onSlidingChange?: (isSliding: boolean) => void,
   ): ReactElement {
     return (
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center gap-2">
         <Text variant="mono" color="textSecondary">
           {formatDuration(positionMs)}
         </Text>
