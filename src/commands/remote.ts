@@ -4,7 +4,7 @@ import type { AppInstance } from './app-instance';
 
 export type OscSettingsResult = 'ok' | 'invalid_value' | 'own_address';
 
-type Endpoints = Pick<
+export type OscEndpoints = Pick<
   OscSettings,
   'listenPort' | 'feedbackHost' | 'feedbackPort'
 >;
@@ -31,7 +31,7 @@ export function setSenderRestricted(
 /** Refuses a change that would send feedback to this app's own listener. */
 export function updateOscEndpoints(
   app: AppInstance,
-  changes: Partial<Endpoints>,
+  changes: Partial<OscEndpoints>,
 ): OscSettingsResult {
   const { oscSettings, oscStatus } = app.stores;
   const { data: settings } = oscSettingsSchema.safeParse({

@@ -5,9 +5,18 @@ import { useStore } from 'zustand';
 
 import { refreshIpAddress, setRemoteEnabled } from '@/commands/remote';
 import { useApp } from '@/components/app/app-context';
-import { Button, Card, Notice, Row, SwitchRow, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  FieldError,
+  Notice,
+  Row,
+  SwitchRow,
+  Text,
+} from '@/components/ui';
 
-import { PortRow } from './endpoint-rows';
+import { PortField } from './port-field';
+import { useEndpointDraft } from './use-endpoint-draft';
 
 const IP_ADDRESS_POLL_INTERVAL_MS = 2000;
 
@@ -47,6 +56,19 @@ function StatusLine({
   );
 }
 
+function ListenPortRow(): ReactElement {
+  const { t } = useTranslation();
+  const draft = useEndpointDraft('listenPort');
+  return (
+    <View>
+      <Row label={t('remote.listenPort')}>
+        <PortField label={t('remote.listenPort')} draft={draft} />
+      </Row>
+      <FieldError message={draft.error} />
+    </View>
+  );
+}
+
 export function ListenerCard(): ReactElement {
   const { t } = useTranslation();
   const app = useApp();
@@ -76,7 +98,7 @@ export function ListenerCard(): ReactElement {
             </Text>
           )}
         </Row>
-        <PortRow setting="listenPort" />
+        <ListenPortRow />
       </Card>
       {error && (
         <Notice

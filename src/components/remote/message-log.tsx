@@ -34,7 +34,7 @@ function LogRow({ entry }: { entry: OscLogEntry }): ReactElement {
       </Text>
       <View className="flex-1">
         <View className="flex-row gap-2.5">
-          <Text variant="mono" numberOfLines={2} className="flex-1">
+          <Text variant="mono" numberOfLines={2} className="min-w-0 flex-1">
             {[address || t('remote.log.noAddress'), ...args].join(' ')}
           </Text>
           <Text variant="note" color={RESULT_COLORS[result]}>
