@@ -5,7 +5,10 @@ import type { MarkerTone, Rgb, Setup } from './schema';
 export const BLACKOUT_COLOR = '#000000';
 
 /** Share of black or white in a tone: enough to track, little enough to key. */
-const TONE_MIX_RATIO = 0.3;
+const TONE_MIXES = {
+  darker: { mixColor: 'black', ratio: 0.3 },
+  lighter: { mixColor: 'white', ratio: 0.45 },
+};
 
 /** CIEDE2000 distance below which a tracker loses a marker. */
 const MIN_VISIBLE_DELTA_E = 10;
@@ -46,9 +49,9 @@ function getComplementColor(color: string): string {
   return formatHexColor({ r: 255 - r, g: 255 - g, b: 255 - b });
 }
 
-export function getToneColor(color: string, tone: MarkerTone): string {
-  const mixColor = tone === 'darker' ? 'black' : 'white';
-  return chroma.mix(color, mixColor, TONE_MIX_RATIO, 'rgb').hex().toUpperCase();
+function getToneColor(color: string, tone: MarkerTone): string {
+  const { mixColor, ratio } = TONE_MIXES[tone];
+  return chroma.mix(color, mixColor, ratio, 'rgb').hex().toUpperCase();
 }
 
 export function getMarkerColor(setup: Setup): string {

@@ -126,7 +126,7 @@ describe('edit mode', () => {
   test('deletes a marker through a long press', async () => {
     const launched = await startEditMode();
 
-    await playGesture('edit-long-press', [STAGE_CENTER]);
+    await playGesture('edit-long-press', STAGE_CENTER);
     await press('Delete');
 
     expect(getMarkers(launched)).toEqual(CORNERS_AND_CENTER.slice(0, 4));

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { State, type GestureType } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -17,9 +18,8 @@ type TouchHandlerName = 'onTouchesDown' | 'onTouchesMove' | 'onTouchesUp';
 function sendTouches(name: TouchHandlerName, points: Point[]): void {
   const changedTouches = points.map((point, id) => ({ ...point, id }));
   const numberOfTouches = name === 'onTouchesUp' ? 0 : points.length;
-  const handler = Reflect.get(getByGestureTestId('stage-touch'), 'handlers')[
-    name
-  ];
+  const { handlers } = getByGestureTestId('stage-touch') as GestureType;
+  const handler = handlers[name] as (event: object) => void;
   act(() => handler({ changedTouches, numberOfTouches }));
 }
 
@@ -34,20 +34,27 @@ export async function touchStage(
   await advanceTime(50);
 }
 
-/** Plays a gesture from its beginning through `events` to its end. */
+/** Plays a gesture that activates at `start`, updates, and ends. */
 export async function playGesture(
   testId: string,
-  events: object[],
+  start: object,
+  update: object = start,
 ): Promise<void> {
-  act(() => fireGestureHandler(getByGestureTestId(testId), events));
+  act(() =>
+    fireGestureHandler(getByGestureTestId(testId), [
+      { ...start, state: State.BEGAN },
+      { ...start, state: State.ACTIVE },
+      { ...update, state: State.ACTIVE },
+      { ...update, state: State.END },
+    ]),
+  );
   await advanceTime(50);
 }
 
 export function dragInEditMode(from: Point, to: Point): Promise<void> {
-  const moved = {
-    ...to,
-    translationX: to.x - from.x,
-    translationY: to.y - from.y,
-  };
-  return playGesture('edit-pan', [from, from, moved, moved]);
+  return playGesture(
+    'edit-pan',
+    { ...from, translationX: 0, translationY: 0 },
+    { ...to, translationX: to.x - from.x, translationY: to.y - from.y },
+  );
 }
