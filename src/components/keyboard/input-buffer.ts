@@ -1,0 +1,40 @@
+/**
+ * The hidden input's text is only a source of edits. Writing the Stage's text
+ * back to it would break an input method's composition, and React Native drops
+ * a write that crosses a key press.
+ */
+import { MAX_TYPED_TEXT_LENGTH } from '@/setup/limits';
+import { getTextEdit, type TextEdit } from '@/setup/typed-text';
+
+/**
+ * A zero-width space. Tab and taps type without passing through the input, so
+ * Backspace needs padding to delete or it would report no change.
+ */
+const PADDING_CHARACTER = '\u200B';
+
+export interface InputBuffer {
+  text: string;
+  /** Unset once typing starts, since an input method moves the caret itself. */
+  selection?: { start: number; end: number };
+}
+
+export function createInputBuffer(content: string): InputBuffer {
+  const text = PADDING_CHARACTER.repeat(MAX_TYPED_TEXT_LENGTH) + content;
+  return { text, selection: { start: text.length, end: text.length } };
+}
+
+function splitPadding(text: string): { paddingCount: number; keys: string } {
+  const keys = text.replaceAll(PADDING_CHARACTER, '');
+  return { paddingCount: text.length - keys.length, keys };
+}
+
+export function getBufferEdit(
+  previousText: string,
+  nextText: string,
+): TextEdit {
+  const previous = splitPadding(previousText);
+  const next = splitPadding(nextText);
+  const { deletedCount, insertedText } = getTextEdit(previous.keys, next.keys);
+  const deletedPadding = Math.max(0, previous.paddingCount - next.paddingCount);
+  return { deletedCount: deletedCount + deletedPadding, insertedText };
+}
