@@ -3,6 +3,8 @@ import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import { englishStrings } from './en';
+import { loadStrings } from './languages';
+import { matchLanguage } from './match-language';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,9 +12,30 @@ declare module 'i18next' {
   }
 }
 
+/** A null or unknown `chosenLanguage` follows the device. */
+export async function applyLanguage(
+  i18n: I18n,
+  chosenLanguage: string | null,
+  deviceLanguageTags: string[],
+): Promise<void> {
+  const language = matchLanguage(
+    chosenLanguage
+      ? [chosenLanguage, ...deviceLanguageTags]
+      : deviceLanguageTags,
+  );
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    i18n.addResourceBundle(
+      language,
+      'translation',
+      await loadStrings(language),
+    );
+  }
+  await i18n.changeLanguage(language);
+}
+
 export async function createI18n(
-  _chosenLanguage: string | null,
-  _deviceLanguageTags: string[],
+  chosenLanguage: string | null,
+  deviceLanguageTags: string[],
 ): Promise<I18n> {
   const i18n = createInstance();
   await i18n.init({
@@ -22,5 +45,6 @@ export async function createI18n(
     // Strings are drawn as text, never as markup.
     interpolation: { escapeValue: false },
   });
+  await applyLanguage(i18n, chosenLanguage, deviceLanguageTags);
   return i18n;
 }
