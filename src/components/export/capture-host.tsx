@@ -5,14 +5,14 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/app/app-context';
 import { StageLayers } from '@/components/stage/stage-layers';
 import { useViewport } from '@/components/stage/use-viewport';
+import { listAwaitedUris } from '@/export/awaited-media';
 import { getRenderedColor } from '@/setup/color';
-import { listMediaFiles } from '@/setup/media-files';
 import type { CaptureJob } from '@/stores/export';
 
 import { VideoStill } from './video-still';
@@ -22,7 +22,7 @@ function CaptureSurface({ job }: { job: CaptureJob }): ReactElement {
   const { video } = setup;
   const viewRef = useRef<View>(null);
   const [pendingUris, setPendingUris] = useState(() =>
-    listMediaFiles(setup).map(file => file.fileUri),
+    listAwaitedUris(setup, viewport, PixelRatio.get()),
   );
   const markSettled = useCallback(
     (fileUri: string) =>

@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  exportWith,
+  finishCapture,
+  listSharedSizes,
+  listTemporaryPaths,
+  openExportTab,
+  openExportTabWithMedia,
+  pressButton,
+} from '../support/export';
+import { advanceTime, press, renderApp } from '../support/render-app';
+
+const TOO_LARGE_MESSAGE = 'Export too large for this device, try 4K';
+
+describe('out of memory at 8K', () => {
+  async function exportTooLarge() {
+    const launched = await openExportTab();
+    launched.services.viewCapture.maxPixelCount = 10_000_000;
+    await press('8K');
+    await exportWith('Export');
+    return launched;
+  }
+
+  test('suggests 4K', async () => {
+    await exportTooLarge();
+
+    expect(screen.getByText(TOO_LARGE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('exports once the suggestion is taken', async () => {
+    const launched = await exportTooLarge();
+
+    await press('Switch to 4K');
+    await exportWith('Export');
+
+    expect(listSharedSizes(launched)).toEqual([{ width: 3840, height: 2160 }]);
+  });
+
+  test('is not reported again at the next launch', async () => {
+    const launched = await exportTooLarge();
+
+    await openExportTab({ services: launched.forceQuit() });
+
+    expect(screen.queryByText(TOO_LARGE_MESSAGE)).toBeNull();
+  });
+});
+
+describe('an export that killed the app', () => {
+  async function killDuringExport() {
+    const launched = await openExportTab();
+    launched.services.viewCapture.onCapture = () => new Promise(() => {});
+    await press('8K');
+    await exportWith('Export');
+    return launched.forceQuit();
+  }
+
+  test('is reported when the menu next opens', async () => {
+    await openExportTab({ services: await killDuringExport() });
+
+    expect(screen.getByText(TOO_LARGE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('shows nothing on the Stage', async () => {
+    await renderApp({ services: await killDuringExport() });
+
+    expect(screen.queryByText(TOO_LARGE_MESSAGE)).toBeNull();
+  });
+});
+
+describe('with Photos access denied', () => {
+  async function saveWithoutAccess() {
+    const launched = await openExportTab();
+    launched.services.photoLibrary.isPermissionGranted = false;
+    await press('Save to Photos');
+    return launched;
+  }
+
+  test('the PNG can still be shared', async () => {
+    const launched = await saveWithoutAccess();
+
+    await exportWith('Share instead');
+
+    expect(listSharedSizes(launched)).toEqual([{ width: 3840, height: 2160 }]);
+  });
+
+  test('the system settings are one tap away', async () => {
+    const { services } = await saveWithoutAccess();
+
+    await press('Open Settings');
+
+    expect(services.photoLibrary.settingsOpenCount).toBe(1);
+  });
+});
+
+test('reports full storage and leaves no file', async () => {
+  const launched = await openExportTab();
+  launched.services.fileStorage.capacityByteCount = 1000;
+
+  await exportWith('Export');
+
+  expect(screen.getByText(/isn't enough free storage/)).toBeOnTheScreen();
+  expect(listTemporaryPaths(launched)).toEqual([]);
+});
+
+test('gives up on an image that never loads', async () => {
+  await openExportTabWithMedia();
+
+  await pressButton('Export');
+  await finishCapture([]);
+  await advanceTime(20_000);
+
+  expect(screen.getByText("The PNG couldn't be exported")).toBeOnTheScreen();
+});
+
+test('gives up on a capture that never returns', async () => {
+  const { services } = await openExportTab();
+  services.viewCapture.onCapture = () => new Promise(() => {});
+
+  await exportWith('Export');
+  await advanceTime(120_000);
+
+  expect(screen.getByText("The PNG couldn't be exported")).toBeOnTheScreen();
+});
+
+test('names the video when its frame cannot be read', async () => {
+  const { services } = await openExportTabWithMedia();
+  services.mediaDecoder.getVideoFrame = () =>
+    Promise.reject(new Error('unsupported codec'));
+
+  await pressButton('Export');
+
+  expect(screen.getByText(/current frame can't be read/)).toBeOnTheScreen();
+});
