@@ -95,7 +95,11 @@ async function capturePngFile(
   const { capture } = app.stores;
   const id = createId();
   const viewport = getCaptureViewport(app, request);
-  const videoFrame = setup.video && (await loadVideoFrame(app, setup.video));
+  const { missingPaths } = app.stores.media.getState();
+  const videoFrame =
+    setup.video && !missingPaths.includes(setup.video.fileUri)
+      ? await loadVideoFrame(app, setup.video)
+      : null;
   try {
     const pendingView = new Promise<View>(onDrawn => {
       const job: CaptureJob = { id, setup, viewport, videoFrame, onDrawn };

@@ -24,6 +24,7 @@ export interface CaptureJob {
   id: string;
   setup: Setup;
   viewport: Viewport;
+  /** Null without a video, or when its file is missing. */
   videoFrame: VideoFrame | null;
   /** Called once `view` shows every layer. */
   onDrawn: (view: View) => void;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SAMPLE_SETUP } from '../fixtures/presets';
 import {
   exportWith,
   finishCapture,
@@ -9,7 +10,7 @@ import {
   openExportTabWithMedia,
   pressButton,
 } from '../support/export';
-import { advanceTime, press, renderApp } from '../support/render-app';
+import { advanceTime, press, pressKey, renderApp } from '../support/render-app';
 
 const TOO_LARGE_MESSAGE = 'Export too large for this device, try 4K';
 
@@ -56,7 +57,9 @@ describe('an export that killed the app', () => {
   }
 
   test('is reported when the menu next opens', async () => {
-    await openExportTab({ services: await killDuringExport() });
+    const relaunched = await renderApp({ services: await killDuringExport() });
+
+    await pressKey(relaunched, 'k', true);
 
     expect(screen.getByText(TOO_LARGE_MESSAGE)).toBeOnTheScreen();
   });
@@ -131,4 +134,20 @@ test('names the video when its frame cannot be read', async () => {
   await pressButton('Export');
 
   expect(screen.getByText(/current frame can't be read/)).toBeOnTheScreen();
+});
+
+describe('with missing media', () => {
+  test('warns that the PNG will show a placeholder', async () => {
+    await openExportTab({ setup: SAMPLE_SETUP });
+
+    expect(screen.getByText(/will show its placeholder/)).toBeOnTheScreen();
+  });
+
+  test('does not wait for the video', async () => {
+    const launched = await openExportTab({ setup: SAMPLE_SETUP });
+
+    await exportWith('Export');
+
+    expect(listSharedSizes(launched)).toHaveLength(1);
+  });
 });

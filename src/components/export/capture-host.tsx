@@ -22,7 +22,11 @@ function CaptureSurface({ job }: { job: CaptureJob }): ReactElement {
   const { video } = setup;
   const viewRef = useRef<View>(null);
   const [pendingUris, setPendingUris] = useState(() =>
-    listAwaitedUris(setup, viewport, PixelRatio.get()),
+    listAwaitedUris(
+      { ...setup, video: videoFrame && video },
+      viewport,
+      PixelRatio.get(),
+    ),
   );
   const markSettled = useCallback(
     (fileUri: string) =>

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, PixelRatio, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { toggleBlackout } from '@/commands/backdrop';
 import {
   savePngToPhotos,
   setExportOrientation,
   sharePng,
 } from '@/commands/export-png';
-import { useApp, useSetup } from '@/components/app/app-context';
+import { useApp } from '@/components/app/app-context';
 import { useViewport } from '@/components/stage/use-viewport';
 import {
   Button,
@@ -17,7 +16,6 @@ import {
   Card,
   FieldError,
   Footnote,
-  Notice,
   Row,
   SegmentedControl,
   ValueField,
@@ -30,6 +28,7 @@ import {
 } from '@/export/export-size';
 import { getPixelSize } from '@/export/export-viewport';
 
+import { ExportNotice } from './export-notice';
 import { ExportPreview } from './export-preview';
 import { useEdgeDraft, type EdgeDraft } from './use-edge-draft';
 
@@ -53,20 +52,6 @@ function EdgeRow({
       <FieldError message={draft.error} />
     </View>
   );
-}
-
-function BlackoutNotice(): ReactElement | null {
-  const app = useApp();
-  const { t } = useTranslation();
-  return useSetup(setup => setup.blackout) ? (
-    <Notice tone="warning" text={t('export.blackout')}>
-      <Button
-        size="small"
-        label={t('export.endBlackout')}
-        onPress={() => toggleBlackout(app)}
-      />
-    </Notice>
-  ) : null;
 }
 
 export function PngControls(): ReactElement {
@@ -97,7 +82,7 @@ export function PngControls(): ReactElement {
 
   return (
     <>
-      <BlackoutNotice />
+      <ExportNotice />
       <ExportPreview {...format} />
       <SegmentedControl
         label={t('export.resolution')}
