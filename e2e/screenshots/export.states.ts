@@ -34,12 +34,6 @@ async function expectText(preview: Preview, text: string): Promise<void> {
   await expect(preview.page.getByText(text)).toBeVisible();
 }
 
-async function scrollToText(preview: Preview, text: string): Promise<void> {
-  await preview.page
-    .getByText(text)
-    .evaluate(element => element.scrollIntoView());
-}
-
 for (const resolution of RESOLUTIONS) {
   defineState(`export-${resolution}`, async preview => {
     await openExportTab(preview);
@@ -100,13 +94,13 @@ defineState('export-saved', async preview => {
 
 defineState('export-takes-empty', async preview => {
   await openExportTab(preview);
-  await scrollToText(preview, preview.t('takes.empty'));
+  await preview.scrollTo(preview.t('takes.empty'));
 });
 
 defineState('export-takes-recording', async preview => {
   await openExportTab(preview);
   await preview.tap(preview.t('takes.record'));
-  await scrollToText(preview, preview.t('takes.empty'));
+  await preview.scrollTo(preview.t('takes.empty'));
 });
 
 defineState('export-takes-list', async preview => {
@@ -118,5 +112,5 @@ defineState('export-takes-list', async preview => {
   await preview.drag([{ x: 150, y: 300 }], [{ x: 150, y: 100 }]);
   await preview.openTab('export');
   await preview.tap(preview.t('takes.stop'));
-  await scrollToText(preview, preview.t('takes.name', { number: 2 }));
+  await preview.scrollTo(preview.t('takes.name', { number: 2 }));
 });

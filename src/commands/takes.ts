@@ -16,19 +16,9 @@ import {
 
 import type { AppInstance } from './app-instance';
 import { showActionsDialog } from './dialogs';
-import { TaskQueue } from './task-queue';
 import { showToast } from './toasts';
 
 type WarningKey = 'writeFailed' | 'readFailed' | 'shareFailed' | 'deleteFailed';
-
-const takeQueues = new WeakMap<AppInstance, TaskQueue>();
-
-/** Not the file queue, where a take would wait for a long import. */
-function getTakeQueue(app: AppInstance): TaskQueue {
-  const queue = takeQueues.get(app) ?? new TaskQueue();
-  takeQueues.set(app, queue);
-  return queue;
-}
 
 function showWarning(app: AppInstance, key: WarningKey): void {
   showToast(app, { tone: 'warning', text: app.i18n.t(`takes.${key}`) });
@@ -44,7 +34,7 @@ export function loadTakes(
   pendingClose?: Promise<void>,
 ): Promise<void> {
   const { fileStorage } = app.services;
-  return getTakeQueue(app)
+  return app.takeQueue
     .run(async () => {
       await pendingClose;
       await removeOldTakes(fileStorage);
@@ -61,7 +51,7 @@ export function startTake(app: AppInstance): void {
   const { fileStorage } = app.services;
   const startedAt = new Date();
   const startTimeMs = performance.now();
-  const pendingFile = getTakeQueue(app).run(async () =>
+  const pendingFile = app.takeQueue.run(async () =>
     fileStorage.openWriter(await createTakePath(fileStorage, startedAt)),
   );
   const writer = createBufferedTextWriter(pendingFile, () => {
@@ -121,7 +111,7 @@ export async function confirmDeleteTake(
   if (answer === null) {
     return;
   }
-  await getTakeQueue(app)
+  await app.takeQueue
     .run(async () => {
       await app.services.fileStorage.removePath(take.path);
       app.stores.takes.setState(({ takes }) => ({
