@@ -16,6 +16,14 @@ export function createBrowserViewCapture(): ViewCapture {
       }
       const canvas = document.createElement('canvas');
       Object.assign(canvas, { width, height });
+      // CSS rounds to 1/64 px. As on iOS, the view is fitted to the bitmap.
+      const bounds = view.getBoundingClientRect();
+      canvas
+        .getContext('2d')
+        ?.scale(
+          width / (bounds.width * devicePixelRatio),
+          height / (bounds.height * devicePixelRatio),
+        );
       await html2canvas(view, {
         canvas,
         backgroundColor: null,

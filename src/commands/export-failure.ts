@@ -7,9 +7,28 @@ import type { AppInstance } from './app-instance';
 import { VideoFrameError } from './capture';
 import { showActionsDialog } from './dialogs';
 
-function isLargerThan4k({ width, height }: PixelSize): boolean {
-  const uhdSize = LANDSCAPE_SIZES['4k'];
-  return width * height > uhdSize.width * uhdSize.height;
+type FailureKey = 'storageFull' | 'videoFrame' | 'unknown';
+
+function findSmallerResolution({
+  width,
+  height,
+}: PixelSize): '4k' | 'hd' | undefined {
+  return (['4k', 'hd'] as const).find(resolution => {
+    const size = LANDSCAPE_SIZES[resolution];
+    return size.width * size.height < width * height;
+  });
+}
+
+async function showFailureDialog(
+  app: AppInstance,
+  key: FailureKey,
+): Promise<void> {
+  await showActionsDialog(app, {
+    icon: 'warning-outline',
+    title: app.i18n.t('export.failed.title'),
+    message: app.i18n.t(`export.failed.${key}`),
+    actions: [],
+  });
 }
 
 /** Offers the next smaller standard size. */
@@ -19,7 +38,10 @@ export async function reportTooLarge(
   cause: 'outOfMemory' | 'interrupted',
 ): Promise<void> {
   const { t } = app.i18n;
-  const resolution = isLargerThan4k(pixelSize) ? '4k' : 'hd';
+  const resolution = findSmallerResolution(pixelSize);
+  if (!resolution) {
+    return showFailureDialog(app, 'unknown');
+  }
   const answer = await showActionsDialog(app, {
     icon: 'warning-outline',
     title: t(`export.tooLarge.${resolution}.title`),
@@ -40,27 +62,19 @@ export async function reportTooLarge(
   }
 }
 
-function getFailureKey(
-  error: unknown,
-): 'storageFull' | 'videoFrame' | 'unknown' {
+function getFailureKey(error: unknown): FailureKey {
   if (error instanceof StorageFullError) {
     return 'storageFull';
   }
   return error instanceof VideoFrameError ? 'videoFrame' : 'unknown';
 }
 
-export async function reportExportFailure(
+export function reportExportFailure(
   app: AppInstance,
   error: unknown,
   pixelSize: PixelSize,
 ): Promise<void> {
-  if (error instanceof OutOfMemoryError) {
-    return reportTooLarge(app, pixelSize, 'outOfMemory');
-  }
-  await showActionsDialog(app, {
-    icon: 'warning-outline',
-    title: app.i18n.t('export.failed.title'),
-    message: app.i18n.t(`export.failed.${getFailureKey(error)}`),
-    actions: [],
-  });
+  return error instanceof OutOfMemoryError
+    ? reportTooLarge(app, pixelSize, 'outOfMemory')
+    : showFailureDialog(app, getFailureKey(error));
 }

@@ -97,7 +97,10 @@ export function sharePng(
     const path = await renderPng(app, format);
     // With the Menu closed, the Stage may be on camera again.
     if (app.stores.ui.getState().isMenuOpen) {
-      await fileSharing.shareFile(path, 'image/png');
+      // Not awaited: on iOS a sheet that fails to open never settles.
+      fileSharing
+        .shareFile(path, 'image/png')
+        .catch(error => reportExportFailure(app, error, format.pixelSize));
     } else {
       await fileStorage.removePath(EXPORT_DIRECTORY);
     }

@@ -96,6 +96,30 @@ describe('with Photos access denied', () => {
   });
 });
 
+test.each([
+  ['4K', 'Export too large for this device, try HD'],
+  ['HD', "The PNG couldn't be exported"],
+])('out of memory at %s says %j', async (resolution, expectedTitle) => {
+  const { services } = await openExportTab();
+  services.viewCapture.maxPixelCount = 0;
+
+  await press(resolution);
+  await exportWith('Export');
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('reports a share sheet that does not open', async () => {
+  const { services } = await openExportTab();
+  services.fileSharing.error = new Error(
+    'Another share request is being processed now.',
+  );
+
+  await exportWith('Export');
+
+  expect(screen.getByText("The PNG couldn't be exported")).toBeOnTheScreen();
+});
+
 test('reports full storage and leaves no file', async () => {
   const launched = await openExportTab();
   launched.services.fileStorage.capacityByteCount = 1000;

@@ -4,6 +4,7 @@ import type { AppInstance } from '@/commands/app-instance';
 import { recordTouch, startTake, stopTake } from '@/commands/takes';
 
 import { openExportTab } from '../support/export';
+import { touchStage } from '../support/gestures';
 import type { LaunchedApp } from '../support/launch-app';
 import {
   advanceTime,
@@ -17,7 +18,7 @@ import {
 const HEADER =
   'time_ms,pointer,phase,x_px,y_px,scroll_x_px,scroll_y_px,screen_width_px,screen_height_px';
 
-function touchStage(app: AppInstance, phase: 'down' | 'move' | 'up' = 'down') {
+function logTouch(app: AppInstance, phase: 'down' | 'move' | 'up' = 'down') {
   recordTouch(app, {
     phase,
     pointerId: 0,
@@ -52,9 +53,9 @@ test('shares a take as CSV in screen pixels', async () => {
   const launched = await startRecording();
 
   await advanceTime(1000);
-  touchStage(launched.app, 'down');
+  logTouch(launched.app, 'down');
   await advanceTime(80);
-  touchStage(launched.app, 'up');
+  logTouch(launched.app, 'up');
   await press('Stop');
 
   expect(await shareFirstTake(launched)).toEqual([
@@ -68,16 +69,44 @@ test('logs the new screen size after a rotation', async () => {
   const launched = await startRecording();
 
   setDisplay(LANDSCAPE_DISPLAY);
-  touchStage(launched.app);
+  logTouch(launched.app);
   await press('Stop');
 
   expect((await shareFirstTake(launched))[1]).toMatch(/,1688,780$/);
 });
 
+test('logs a touch on the locked Stage', async () => {
+  const launched = await startRecording();
+  act(() =>
+    launched.app.stores.ui.setState({ isMenuOpen: false, isLocked: true }),
+  );
+
+  await touchStage([{ x: 100, y: 300 }], 50);
+  await openTab(launched, 'Export');
+  await press('Stop');
+
+  expect((await shareFirstTake(launched)).slice(1)).toEqual([
+    '0,0,down,200,600,0,0,780,1688',
+    '50,0,up,200,600,0,0,780,1688',
+  ]);
+});
+
+test('drops none of 1,200 touches at 120 a second', async () => {
+  const launched = await startRecording();
+
+  for (let index = 0; index < 1200; index += 1) {
+    logTouch(launched.app, 'move');
+    jest.advanceTimersByTime(1000 / 120);
+  }
+  await press('Stop');
+
+  expect((await shareFirstTake(launched)).slice(1)).toHaveLength(1200);
+});
+
 test('logs no touch from before the take', async () => {
   const launched = await openExportTab();
 
-  touchStage(launched.app);
+  logTouch(launched.app);
   await press('Record');
   await press('Stop');
 
@@ -102,7 +131,7 @@ test('draws the same Stage while recording', async () => {
   const idleTree = JSON.stringify(screen.toJSON());
 
   startTake(app);
-  touchStage(app);
+  logTouch(app);
   await advanceTime(1000);
 
   expect(JSON.stringify(screen.toJSON())).toBe(idleTree);
@@ -111,9 +140,9 @@ test('draws the same Stage while recording', async () => {
 test('continues the take on a second start', async () => {
   const launched = await startRecording();
 
-  touchStage(launched.app);
+  logTouch(launched.app);
   startTake(launched.app);
-  touchStage(launched.app);
+  logTouch(launched.app);
   await press('Stop');
 
   expect(await shareFirstTake(launched)).toHaveLength(3);
@@ -134,7 +163,7 @@ test('lists only the finished take when the next starts in the same cue', async 
 test('keeps a take over a relaunch', async () => {
   const launched = await startRecording();
   await advanceTime(42_000);
-  touchStage(launched.app);
+  logTouch(launched.app);
   await press('Stop');
 
   await openExportTab({ services: launched.forceQuit() });
@@ -144,7 +173,7 @@ test('keeps a take over a relaunch', async () => {
 
 test('keeps the touches up to 250 ms before a kill', async () => {
   const launched = await startRecording();
-  touchStage(launched.app);
+  logTouch(launched.app);
   await advanceTime(250);
 
   const relaunched = await openExportTab({ services: launched.forceQuit() });
@@ -154,7 +183,7 @@ test('keeps the touches up to 250 ms before a kill', async () => {
 
 test('keeps every touch when the app is killed in the background', async () => {
   const launched = await startRecording();
-  touchStage(launched.app);
+  logTouch(launched.app);
   await act(async () => launched.services.lifecycle.setForeground(false));
 
   const relaunched = await openExportTab({ services: launched.forceQuit() });

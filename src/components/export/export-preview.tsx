@@ -76,7 +76,10 @@ export function ExportPreview({
     () =>
       scaleViewport(
         stageViewport,
-        { width: width * scale, height: height * scale },
+        {
+          width: Math.max(1, width * scale),
+          height: Math.max(1, height * scale),
+        },
         hasSafeArea,
       ),
     [stageViewport, width, height, scale, hasSafeArea],
