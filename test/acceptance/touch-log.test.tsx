@@ -96,7 +96,7 @@ test('drops none of 1,200 touches at 120 a second', async () => {
 
   for (let index = 0; index < 1200; index += 1) {
     logTouch(launched.app, 'move');
-    jest.advanceTimersByTime(1000 / 120);
+    act(() => jest.advanceTimersByTime(1000 / 120));
   }
   await press('Stop');
 
