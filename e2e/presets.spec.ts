@@ -5,11 +5,11 @@ import JSZip from 'jszip';
 import { mapMediaPaths, parseManifest } from '@/presets/schema';
 import type { Setup } from '@/setup/schema';
 
-import { INLINED_SAMPLE_SETUP } from '../test/fixtures/presets';
+import { INLINED_SAMPLE_SETUP, SAMPLE_SETUP } from '../test/fixtures/presets';
+import { launchWithMedia } from './support/media';
 import {
   importArchive,
   launchWithPresets,
-  launchWithSample,
   saveCurrentSetup,
   showPresetActions,
 } from './support/presets';
@@ -73,7 +73,7 @@ test('blocks the 21st preset with a message', async ({ preview, page }) => {
 test('restores the setup and its media byte for byte on a fresh install', async ({
   preview,
 }) => {
-  await launchWithSample(preview);
+  await launchWithMedia(preview, SAMPLE_SETUP);
 
   await moveSampleToFreshInstall(preview);
 
@@ -84,7 +84,7 @@ test('restores the setup and its media byte for byte on a fresh install', async 
 });
 
 test('draws the imported overlay on a fresh install', async ({ preview }) => {
-  await launchWithSample(preview);
+  await launchWithMedia(preview, SAMPLE_SETUP);
 
   await moveSampleToFreshInstall(preview);
   await preview.closeMenu();
@@ -102,4 +102,16 @@ test('restores the previous setup after a relaunch', async ({ preview }) => {
   await preview.tap('Restore');
 
   await preview.expectPixel(STAGE_POINT, '#006A26');
+});
+
+test('keeps presets through a Reset', async ({ preview }) => {
+  await launchWithPresets(preview, 2);
+  await preview.openTab('settings');
+
+  await preview.tap('Reset to defaults');
+  await preview.tap('Reset');
+  await preview.openTab('presets');
+  await preview.tap('Scene 2');
+
+  await preview.expectPixel(STAGE_POINT, '#00FF00');
 });

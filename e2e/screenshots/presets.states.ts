@@ -1,15 +1,15 @@
 import { expect } from '@playwright/test';
 
-import { readVersion1Archive } from '../../test/fixtures/presets';
+import { readVersion1Archive, SAMPLE_SETUP } from '../../test/fixtures/presets';
 import {
   createManifestText,
   createSampleArchive,
 } from '../../test/fixtures/presets/archives';
 import { defineState } from '../support/define-state';
+import { launchWithMedia } from '../support/media';
 import {
   importArchive,
   launchWithPresets,
-  launchWithSample,
   saveCurrentSetup,
   showPresetActions,
   submitPresetName,
@@ -40,7 +40,7 @@ async function waitForRole(
 defineState('presets-empty', preview => launchWithPresets(preview, 0));
 
 defineState('presets-list', async preview => {
-  await launchWithSample(preview);
+  await launchWithMedia(preview, SAMPLE_SETUP);
   await preview.openTab('presets');
   await saveCurrentSetup(preview, LONG_NAME);
   await preview.openTab('color');
@@ -83,7 +83,7 @@ defineState('presets-delete', async preview => {
 });
 
 defineState('presets-saving', async preview => {
-  await launchWithSample(preview);
+  await launchWithMedia(preview, SAMPLE_SETUP);
   await preview.openTab('presets');
   await stallFileWrites(preview);
   await submitPresetName(preview, LONG_NAME);

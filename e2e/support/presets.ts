@@ -5,8 +5,6 @@ import { serializeManifest } from '@/presets/schema';
 import { DEFAULT_SETUP } from '@/setup/defaults';
 import { SWATCHES } from '@/setup/swatches';
 
-import { readMediaFixture } from '../../test/fixtures/media';
-import { SAMPLE_FILES, SAMPLE_SETUP } from '../../test/fixtures/presets';
 import type { Preview } from './preview';
 import { seedFiles } from './seed-files';
 
@@ -32,18 +30,6 @@ export async function launchWithPresets(
   await seedFiles(preview, files);
   await preview.launch({ brightness: 60 });
   await preview.openTab('presets');
-}
-
-/** Launches with a background, an overlay and a video on the Stage. */
-export async function launchWithSample(preview: Preview): Promise<void> {
-  await seedFiles(
-    preview,
-    Object.entries(SAMPLE_FILES).map(([path, name]) => ({
-      path,
-      bytes: [...readMediaFixture(name)],
-    })),
-  );
-  await preview.launch(SAMPLE_SETUP);
 }
 
 export async function submitPresetName(

@@ -1,6 +1,6 @@
 import { DEFAULT_SETUP } from '@/setup/defaults';
 
-import { SAMPLE_SETUP } from '../../test/fixtures/presets';
+import { SAMPLE_MEDIA_PATHS, SAMPLE_SETUP } from '../../test/fixtures/presets';
 import { launchApp } from '../../test/support/launch-app';
 import {
   createSampleOptions,
@@ -13,12 +13,6 @@ import {
 } from '../../test/support/presets';
 import { removeUnreferencedFiles } from './cleanup';
 import { resetToDefaults } from './settings';
-
-const SAMPLE_PATHS = [
-  'media/call-button.png',
-  'media/rotated.mov',
-  'media/sunset.jpg',
-];
 
 async function launchAndCleanUp(options) {
   const launched = await launchApp(options);
@@ -40,7 +34,7 @@ it.each(['tmp/a/export.png', 'media/orphan.png', 'presets/a/1/media/b.png'])(
 
     const { services } = await launchAndCleanUp(options);
 
-    expect(listStoredPaths(services)).toEqual(SAMPLE_PATHS);
+    expect(listStoredPaths(services)).toEqual(SAMPLE_MEDIA_PATHS);
   },
 );
 
@@ -84,13 +78,13 @@ it('removes nothing while the setup cannot be stored', async () => {
 
   await removeUnreferencedFiles(app);
 
-  expect(listStoredPaths(services)).toEqual(SAMPLE_PATHS);
+  expect(listStoredPaths(services)).toEqual(SAMPLE_MEDIA_PATHS);
 });
 
 it('removes nothing after a failed read', async () => {
   const { services } = await launchWithStoredSetupText('corrupt');
 
-  expect(listStoredPaths(services)).toEqual(SAMPLE_PATHS);
+  expect(listStoredPaths(services)).toEqual(SAMPLE_MEDIA_PATHS);
 });
 
 it('keeps the files that an unreadable setup names at later launches', async () => {
@@ -101,7 +95,7 @@ it('keeps the files that an unreadable setup names at later launches', async () 
 
   const { services } = await relaunchApp(launched);
 
-  expect(listStoredPaths(services)).toEqual(SAMPLE_PATHS);
+  expect(listStoredPaths(services)).toEqual(SAMPLE_MEDIA_PATHS);
 });
 
 it('keeps a preset directory whose preset.json does not parse', async () => {

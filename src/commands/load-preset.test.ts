@@ -17,7 +17,7 @@ import {
 import { runCue } from './cue';
 import { loadPreset, restorePreviousSetup } from './load-preset';
 import { resetToDefaults } from './settings';
-import { deletePreset } from './store-preset';
+import { deletePreset } from './edit-preset';
 
 async function launchWithPreset() {
   const launched = await launchApp();

@@ -16,7 +16,7 @@ import {
   commitStagedPreset,
   withStagingDirectory,
   type PresetTarget,
-} from './store-preset';
+} from './commit-preset';
 
 /** A recipient may read an archive late, so it stays until the next export. */
 const EXPORT_DIRECTORY = joinPath(TEMPORARY_DIRECTORY, 'preset-export');

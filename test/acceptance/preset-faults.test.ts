@@ -3,14 +3,11 @@
  * turn, then relaunches on what reached storage.
  */
 import { listReferencedPaths } from '@/commands/cleanup';
+import { deletePreset, renamePreset } from '@/commands/edit-preset';
 import { loadPreset } from '@/commands/load-preset';
 import { importPreset } from '@/commands/preset-archives';
 import { findPresetByName, listPresets } from '@/commands/preset-index';
-import {
-  deletePreset,
-  renamePreset,
-  savePreset,
-} from '@/commands/store-preset';
+import { savePreset } from '@/commands/save-preset';
 
 import { startApp } from '../../app/start-app';
 import { createFakeServices } from '../fakes/fake-services';

@@ -173,3 +173,14 @@ test('restores the setup that a load replaced', async () => {
     backgroundColor: '#005920',
   });
 });
+
+test('keeps presets through a Reset', async () => {
+  const launched = await openPresetsTab(1);
+
+  await openTab(launched, 'Settings');
+  await press('Reset to defaults');
+  await press('Reset');
+  await openTab(launched, 'Presets');
+
+  expect(screen.getByRole('button', { name: 'Scene 1' })).toBeOnTheScreen();
+});

@@ -2,7 +2,7 @@ import type { AppInstance } from '@/commands/app-instance';
 import { importPreset } from '@/commands/preset-archives';
 import { listPresets } from '@/commands/preset-index';
 import type { PresetResult } from '@/commands/preset-result';
-import { savePreset } from '@/commands/store-preset';
+import { savePreset } from '@/commands/save-preset';
 import type { Preset } from '@/presets/schema';
 
 import { FakeExternalFile } from '../fakes/fake-media-picker';

@@ -2,7 +2,7 @@ import type { AppInstance } from '@/commands/app-instance';
 import { showActionsDialog, showPromptDialog } from '@/commands/dialogs';
 import { findPresetByName } from '@/commands/preset-index';
 import type { PresetFailure } from '@/commands/preset-result';
-import { checkPresetName, type PresetTarget } from '@/commands/store-preset';
+import { checkPresetName, type PresetTarget } from '@/commands/commit-preset';
 import { formatByteCount } from '@/components/app/format';
 import { MAX_PRESET_NAME_LENGTH } from '@/presets/names';
 import { MAX_PRESET_COUNT } from '@/presets/schema';

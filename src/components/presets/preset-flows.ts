@@ -2,15 +2,12 @@
 import type { AppInstance } from '@/commands/app-instance';
 import { runCue } from '@/commands/cue';
 import { showActionsDialog, showOptionsDialog } from '@/commands/dialogs';
+import { deletePreset, renamePreset } from '@/commands/edit-preset';
 import { loadPreset } from '@/commands/load-preset';
 import { exportPreset, importPreset } from '@/commands/preset-archives';
 import { isPresetLimitReached } from '@/commands/preset-index';
 import type { PresetResult } from '@/commands/preset-result';
-import {
-  deletePreset,
-  renamePreset,
-  savePreset,
-} from '@/commands/store-preset';
+import { savePreset } from '@/commands/save-preset';
 import { showToast } from '@/commands/toasts';
 import type { Preset } from '@/presets/schema';
 import type { ExternalFile } from '@/services/file-storage';
