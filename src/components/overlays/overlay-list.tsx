@@ -12,11 +12,7 @@ import type { Overlay } from '@/setup/schema';
 
 import { ROW_HEIGHT } from './list-drag';
 import { DraggedOverlayCard, OverlayCard } from './overlay-card';
-import {
-  useOverlayDrag,
-  type ListMetrics,
-  type OverlayDrag,
-} from './use-overlay-drag';
+import { useOverlayDrag, type OverlayDrag } from './use-overlay-drag';
 
 /** In list heights. A drag widens it, or its row would unmount off screen. */
 const RENDER_WINDOW = { idle: 5, dragging: 201 };
@@ -71,18 +67,8 @@ export function OverlayList({
     [storedOverlays],
   );
   const frameRef = useRef<View>(null);
-  const listRef = useRef<FlatList<Overlay>>(null);
-  const metricsRef = useRef<ListMetrics>({
-    top: 0,
-    height: 0,
-    contentHeight: 0,
-    scrollOffset: 0,
-    rowHeights: new Map(),
-  });
-  const { drag, pointerY, createDragGesture } = useOverlayDrag(
-    listRef,
-    metricsRef,
-  );
+  const { listRef, metricsRef, drag, pointerY, createDragGesture } =
+    useOverlayDrag();
   const draggedOverlay = overlays.find(({ id }) => id === drag?.overlayId);
 
   /** The sheet moves without a layout event, so this runs at each touch. */

@@ -1,7 +1,7 @@
 import {
   useCallback,
   useEffect,
-  useRef,
+  createRef,
   useState,
   type RefObject,
 } from 'react';
@@ -9,6 +9,7 @@ import type { FlatList } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import type { AppInstance } from '@/commands/app-instance';
 import { moveOverlay, sortTopFirst } from '@/commands/overlays';
 import { useApp } from '@/components/app/app-context';
 import { clampToRange } from '@/setup/limits';
@@ -17,7 +18,7 @@ import type { Overlay } from '@/setup/schema';
 import { getDropIndex, getScrollStep, ROW_HEIGHT } from './list-drag';
 
 /** The list's latest measurements, in points. `top` is in the window. */
-export interface ListMetrics {
+interface ListMetrics {
   top: number;
   height: number;
   contentHeight: number;
@@ -31,103 +32,139 @@ export interface OverlayDrag {
   dropIndex: number;
 }
 
-interface OverlayDragBinding {
+interface ListRefs {
+  listRef: RefObject<FlatList<Overlay> | null>;
+  metricsRef: RefObject<ListMetrics>;
+}
+
+interface OverlayDragBinding extends ListRefs {
   drag: OverlayDrag | null;
   /** The finger, from the top of the list. */
   pointerY: SharedValue<number>;
   createDragGesture: (overlayId: string) => PanGesture;
 }
 
+interface DragContext extends ListRefs {
+  app: AppInstance;
+  pointerY: SharedValue<number>;
+  setDrag: (drag: OverlayDrag | null) => void;
+}
+
+interface Finger {
+  absoluteY: number;
+  translationY: number;
+}
+
+/** State lives in fields: Babel copies the variables a gesture callback uses. */
+class DragTracker {
+  private overlayId = '';
+  private ids: string[] = [];
+  private startScrollOffset = 0;
+  private dropIndex = -1;
+  private finger: Finger = { absoluteY: 0, translationY: 0 };
+  private frameRequest = 0;
+
+  constructor(private readonly context: DragContext) {}
+
+  startDrag(overlayId: string, finger: Finger): void {
+    const { app, metricsRef } = this.context;
+    this.overlayId = overlayId;
+    this.ids = sortTopFirst(app.stores.setup.getState().overlays).map(
+      ({ id }) => id,
+    );
+    this.startScrollOffset = metricsRef.current.scrollOffset;
+    this.dropIndex = -1;
+    this.moveFinger(finger);
+    this.stopScrolling();
+    this.scrollNearEdges();
+  }
+
+  moveFinger(finger: Finger): void {
+    const { app, metricsRef, pointerY, setDrag } = this.context;
+    const { top, scrollOffset, rowHeights } = metricsRef.current;
+    const sourceIndex = this.ids.indexOf(this.overlayId);
+    const dropIndex = getDropIndex(
+      this.ids.map(id => rowHeights.get(id) ?? ROW_HEIGHT),
+      sourceIndex,
+      finger.translationY + scrollOffset - this.startScrollOffset,
+    );
+    this.finger = finger;
+    pointerY.set(finger.absoluteY - top);
+    if (dropIndex !== this.dropIndex) {
+      this.dropIndex = dropIndex;
+      app.services.haptics.playTick();
+      setDrag({ overlayId: this.overlayId, sourceIndex, dropIndex });
+    }
+  }
+
+  endDrag(isCompleted: boolean): void {
+    this.stopScrolling();
+    this.context.setDrag(null);
+    if (isCompleted) {
+      moveOverlay(this.context.app, this.overlayId, this.dropIndex);
+    }
+  }
+
+  stopScrolling(): void {
+    cancelAnimationFrame(this.frameRequest);
+  }
+
+  private scrollNearEdges(): void {
+    const { app, listRef, metricsRef } = this.context;
+    const { overlays } = app.stores.setup.getState();
+    // A preset load can remove the row, and then its gesture never ends.
+    if (!overlays.some(({ id }) => id === this.overlayId)) {
+      this.endDrag(false);
+      return;
+    }
+    const { top, height, contentHeight, scrollOffset } = metricsRef.current;
+    const offset = clampToRange(
+      scrollOffset + getScrollStep(this.finger.absoluteY - top, height),
+      { min: 0, max: Math.max(0, contentHeight - height) },
+    );
+    if (offset !== scrollOffset) {
+      metricsRef.current.scrollOffset = offset;
+      listRef.current?.scrollToOffset({ offset, animated: false });
+      this.moveFinger(this.finger);
+    }
+    this.frameRequest = requestAnimationFrame(() => this.scrollNearEdges());
+  }
+}
+
 /** Reorders by drag handle. React renders only when the drop index changes. */
-export function useOverlayDrag(
-  listRef: RefObject<FlatList<Overlay> | null>,
-  metricsRef: RefObject<ListMetrics>,
-): OverlayDragBinding {
+export function useOverlayDrag(): OverlayDragBinding {
   const app = useApp();
   const [drag, setDrag] = useState<OverlayDrag | null>(null);
   const pointerY = useSharedValue(0);
-  const frameRequest = useRef(0);
-
-  useEffect(() => () => cancelAnimationFrame(frameRequest.current), []);
-
-  const createDragGesture = useCallback(
-    (overlayId: string) => {
-      let ids: string[] = [];
-      let startScrollOffset = 0;
-      let finger = { absoluteY: 0, translationY: 0 };
-      let dropIndex = 0;
-
-      function updateDrag(): void {
-        const { top, scrollOffset, rowHeights } = metricsRef.current;
-        const sourceIndex = ids.indexOf(overlayId);
-        const nextDropIndex = getDropIndex(
-          ids.map(id => rowHeights.get(id) ?? ROW_HEIGHT),
-          sourceIndex,
-          finger.translationY + scrollOffset - startScrollOffset,
-        );
-        pointerY.set(finger.absoluteY - top);
-        if (nextDropIndex !== dropIndex) {
-          dropIndex = nextDropIndex;
-          app.services.haptics.playTick();
-          setDrag({ overlayId, sourceIndex, dropIndex });
-        }
-      }
-
-      function scrollNearEdges(): void {
-        const { top, height, contentHeight, scrollOffset } = metricsRef.current;
-        const offset = clampToRange(
-          scrollOffset + getScrollStep(finger.absoluteY - top, height),
-          {
-            min: 0,
-            max: Math.max(0, contentHeight - height),
-          },
-        );
-        if (offset !== scrollOffset) {
-          metricsRef.current.scrollOffset = offset;
-          listRef.current?.scrollToOffset({ offset, animated: false });
-          updateDrag();
-        }
-        // A preset load can remove the row, and then the gesture never ends.
-        if (
-          app.stores.setup
-            .getState()
-            .overlays.some(({ id }) => id === overlayId)
-        ) {
-          frameRequest.current = requestAnimationFrame(scrollNearEdges);
-        }
-      }
-
-      return (
-        Gesture.Pan()
-          .runOnJS(true)
-          // It must start before the list takes the touch for a scroll.
-          .minDistance(1)
-          .onStart(event => {
-            ids = sortTopFirst(app.stores.setup.getState().overlays).map(
-              ({ id }) => id,
-            );
-            startScrollOffset = metricsRef.current.scrollOffset;
-            finger = event;
-            dropIndex = -1;
-            updateDrag();
-            cancelAnimationFrame(frameRequest.current);
-            frameRequest.current = requestAnimationFrame(scrollNearEdges);
-          })
-          .onUpdate(event => {
-            finger = event;
-            updateDrag();
-          })
-          .onEnd((_event, isCompleted) => {
-            cancelAnimationFrame(frameRequest.current);
-            setDrag(null);
-            if (isCompleted) {
-              moveOverlay(app, overlayId, dropIndex);
-            }
-          })
-      );
+  const [refs] = useState<ListRefs>(() => ({
+    listRef: createRef(),
+    metricsRef: {
+      current: {
+        top: 0,
+        height: 0,
+        contentHeight: 0,
+        scrollOffset: 0,
+        rowHeights: new Map(),
+      },
     },
-    [app, listRef, metricsRef, pointerY],
+  }));
+  const [tracker] = useState(
+    () => new DragTracker({ ...refs, app, pointerY, setDrag }),
   );
 
-  return { drag, pointerY, createDragGesture };
+  useEffect(() => () => tracker.stopScrolling(), [tracker]);
+
+  const createDragGesture = useCallback(
+    (overlayId: string) =>
+      Gesture.Pan()
+        .runOnJS(true)
+        // It must start before the list takes the touch for a scroll.
+        .minDistance(1)
+        .onStart(event => tracker.startDrag(overlayId, event))
+        .onUpdate(event => tracker.moveFinger(event))
+        .onEnd((_event, isCompleted) => tracker.endDrag(isCompleted)),
+    [tracker],
+  );
+
+  return { ...refs, drag, pointerY, createDragGesture };
 }

@@ -70,6 +70,7 @@ export function StageImage({
         accessibilityLabel=""
         source={preloadedImage ?? { uri }}
         autoplay={false}
+        loading="eager"
         cachePolicy="memory"
         enforceEarlyResizing
         style={{
