@@ -4,6 +4,7 @@
  */
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import path from 'node:path';
 
 import { PREVIEW_PORT } from './preview-port';
 import { startUdpRelay } from './udp-relay';
@@ -36,7 +37,7 @@ async function servePreview(): Promise<void> {
   await startUdpRelay(PREVIEW_PORT);
   if (process.argv.includes('--release')) {
     await runExpo('export', __dirname, '--platform', 'web');
-    await runExpo('serve', __dirname, '--port', port);
+    await runExpo('serve', path.join(__dirname, 'dist'), '--port', port);
   } else {
     await runExpo('start', __dirname, '--web', '--localhost', '--port', port);
   }
