@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { resetTake } from '@/commands/reset-take';
-import { handleTypingTap } from '@/commands/typing';
 import { DEFAULT_SETUP } from '@/setup/defaults';
 
+import { STAGE_CENTER, touchStage } from '../support/gestures';
 import {
   editInput,
   expectStageText,
@@ -88,9 +88,9 @@ test('starts again after Reset take', async () => {
 });
 
 test('types on a tap when the soft keyboard is hidden', async () => {
-  const { app } = await renderTyping({ script, softKeyboardHidden: true });
+  await renderTyping({ script, softKeyboardHidden: true });
 
-  act(() => handleTypingTap(app));
+  await touchStage([STAGE_CENTER]);
 
   expectStageText('O');
 });
@@ -98,11 +98,11 @@ test('types on a tap when the soft keyboard is hidden', async () => {
 test.each([
   ['the soft keyboard is in use', { script }, {}],
   ['there is no script', { softKeyboardHidden: true }, {}],
-  ['in blackout', { script, softKeyboardHidden: true }, { blackout: true }],
-])('types nothing on a tap when %s', async (_name, typedText, setup) => {
-  const { app } = await renderTyping(typedText, setup);
+  ['blackout is on', { script, softKeyboardHidden: true }, { blackout: true }],
+])('types nothing on a tap if %s', async (_name, typedText, setup) => {
+  await renderTyping(typedText, setup);
 
-  act(() => handleTypingTap(app));
+  await touchStage([STAGE_CENTER]);
 
   expectStageText('');
 });

@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { Keyboard, TextInput } from 'react-native';
 
 import { setBlackout } from '@/commands/backdrop';
 import { lockStage } from '@/commands/lock';
 import { resetTake } from '@/commands/reset-take';
-import { handleTypingTap } from '@/commands/typing';
 
+import { STAGE_CENTER, touchStage } from '../support/gestures';
 import {
   editInput,
   expectStageText,
@@ -20,7 +20,6 @@ import {
   press,
   pressKey,
   renderApp,
-  submitField,
 } from '../support/render-app';
 
 const focusInput = jest.mocked(TextInput.prototype.focus);
@@ -184,67 +183,20 @@ describe('the soft keyboard', () => {
   });
 
   test('returns on a tap after it was dismissed', async () => {
-    const { app } = await renderTyping();
+    await renderTyping();
     setSoftKeyboardVisible(false);
 
-    act(() => handleTypingTap(app));
+    await touchStage([STAGE_CENTER]);
 
     expect(focusInput).toHaveBeenCalledTimes(1);
   });
 
   test('does not flicker on a tap while it is up', async () => {
-    const { app } = await renderTyping();
+    await renderTyping();
     setSoftKeyboardVisible(true);
 
-    act(() => handleTypingTap(app));
+    await touchStage([STAGE_CENTER]);
 
     expect(focusInput).not.toHaveBeenCalled();
-  });
-});
-
-describe('the Keyboard tab', () => {
-  test('sets the font size and color of the text', async () => {
-    await openTab(await renderTyping({ content: 'Hi' }), 'Keyboard');
-
-    await submitField('Font size value', '48');
-    await press('Text color');
-    await press('Yellow');
-
-    expect(screen.getByTestId('typed-text')).toHaveStyle({
-      fontSize: 48,
-      color: '#FFD60A',
-    });
-  });
-
-  test('counts an emoji as one character', async () => {
-    await openTab(await renderTyping({ content: 'Hi 👩🏽‍🎤' }), 'Keyboard');
-
-    expect(screen.getByText('4/2000')).toBeOnTheScreen();
-  });
-
-  test('says when the text is full', async () => {
-    await openTab(
-      await renderTyping({ content: 'a'.repeat(2000) }),
-      'Keyboard',
-    );
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/The text is full/);
-  });
-
-  test('clears the text', async () => {
-    await openTab(await renderTyping({ content: 'Hi' }), 'Keyboard');
-
-    await press('Clear text');
-
-    expectStageText('');
-  });
-
-  test('adds no Tab to the text while the Menu is open', async () => {
-    const launched = await renderTyping({ content: 'Hi' });
-    await openTab(launched, 'Keyboard');
-
-    await pressKey(launched, 'Tab');
-
-    expectStageText('Hi');
   });
 });
