@@ -24,11 +24,7 @@ export async function applyLanguage(
       : deviceLanguageTags,
   );
   if (!i18n.hasResourceBundle(language, 'translation')) {
-    i18n.addResourceBundle(
-      language,
-      'translation',
-      await loadStrings(language),
-    );
+    i18n.addResourceBundle(language, 'translation', loadStrings(language));
   }
   await i18n.changeLanguage(language);
 }

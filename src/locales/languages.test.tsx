@@ -70,11 +70,10 @@ test('the Guide names only OSC addresses that exist', () => {
 
 describe.each(REGISTERED_LANGUAGES)('%s', language => {
   const expectedStrings = getExpectedStrings(language);
-  let strings: [string, string][];
+  const strings = flattenStrings(loadStrings(language));
   let pages: typeof englishPages;
 
   beforeAll(async () => {
-    strings = flattenStrings(await loadStrings(language));
     pages = await loadGuidePages(language);
   });
 

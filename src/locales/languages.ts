@@ -20,20 +20,23 @@ export type Language = keyof typeof LANGUAGE_NAMES;
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
 type Loaders = [
-  loadStrings: () => Promise<{ default: object }>,
+  loadStrings: () => object,
   loadGuide: () => Promise<{ guidePages: GuidePages }>,
 ];
 
-/** Metro bundles only the literal paths of import(), hence one line each. */
+/**
+ * A module is evaluated when its loader first runs. JSON takes require(): Node
+ * refuses to import() it without an attribute, and Metro refuses the attribute.
+ */
 export const LANGUAGE_LOADERS: { en: Loaders } & Partial<
   Record<Language, Loaders>
 > = {
-  en: [async () => ({ default: englishStrings }), () => import('./en/guide')],
+  en: [() => englishStrings, () => import('./en/guide')],
 };
 
-export async function loadStrings(language: Language): Promise<object> {
+export function loadStrings(language: Language): object {
   const [load] = LANGUAGE_LOADERS[language] ?? LANGUAGE_LOADERS.en;
-  return (await load()).default;
+  return load();
 }
 
 export async function loadGuidePages(language: Language): Promise<GuidePages> {

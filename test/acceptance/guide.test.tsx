@@ -10,7 +10,7 @@ import { advanceTime, openTab, press, renderApp } from '../support/render-app';
 
 // A partial translation, so that these tests do not depend on a real one.
 LANGUAGE_LOADERS.de = [
-  async () => ({ default: { menu: { tabs: { color: 'Farbe' } } } }),
+  () => ({ menu: { tabs: { color: 'Farbe' } } }),
   async () => ({
     guidePages: { ...guidePages, quickStart: '## Erste Schritte' },
   }),
