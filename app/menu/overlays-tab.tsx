@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { addOverlays } from '@/commands/overlays';
 import { useApp, useSetup } from '@/components/app/app-context';
@@ -10,21 +10,60 @@ import { FileTaskCard } from '@/components/menu/file-task-card';
 import { TabFrame } from '@/components/menu/tab-page';
 import { BackgroundSection } from '@/components/overlays/background-section';
 import { OverlayList } from '@/components/overlays/overlay-list';
-import { Button, EmptyState, Section } from '@/components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconTile,
+  PressableRow,
+  Section,
+} from '@/components/ui';
+
+/** In a shorter window the empty state would push its button off screen. */
+const MIN_EMPTY_STATE_HEIGHT = 720;
+
+function NoOverlays({ onAdd }: { onAdd: () => void }): ReactElement {
+  const { t } = useTranslation();
+  if (useWindowDimensions().height < MIN_EMPTY_STATE_HEIGHT) {
+    return (
+      <View className="pt-1">
+        <Section title={t('overlays.empty')}>
+          <Card>
+            <PressableRow
+              label={t('overlays.add')}
+              detail={t('overlays.emptyHint')}
+              leading={<IconTile name="layers-outline" />}
+              onPress={onAdd}
+            />
+          </Card>
+        </Section>
+      </View>
+    );
+  }
+  return (
+    <EmptyState
+      icon="layers-outline"
+      text={t('overlays.empty')}
+      detail={t('overlays.emptyHint')}>
+      <Button
+        variant="primary"
+        icon="add"
+        label={t('overlays.add')}
+        onPress={onAdd}
+      />
+    </EmptyState>
+  );
+}
 
 export function OverlaysTab(): ReactElement {
   const app = useApp();
   const { t } = useTranslation();
   const stageSize = useStagePixelSize();
   const overlayCount = useSetup(setup => setup.overlays.length);
-  const addProps = {
-    icon: 'add',
-    label: t('overlays.add'),
-    onPress: () =>
-      askSourceAndImport(app, t('overlays.add'), source =>
-        addOverlays(app, source, stageSize),
-      ),
-  } as const;
+  const pickOverlays = (): Promise<void> =>
+    askSourceAndImport(app, t('overlays.add'), source =>
+      addOverlays(app, source, stageSize),
+    );
 
   return (
     <TabFrame counter={overlayCount > 0 ? String(overlayCount) : undefined}>
@@ -40,21 +79,22 @@ export function OverlaysTab(): ReactElement {
               <Section
                 title={t('overlays.list')}
                 accessory={
-                  <Button {...addProps} variant="link" size="small" />
+                  <View className="-mr-3 max-w-[60%]">
+                    <Button
+                      variant="link"
+                      size="small"
+                      icon="add"
+                      label={t('overlays.add')}
+                      onPress={pickOverlays}
+                    />
+                  </View>
                 }>
                 {null}
               </Section>
             )}
           </View>
         }
-        emptyState={
-          <EmptyState
-            icon="layers-outline"
-            text={t('overlays.empty')}
-            detail={t('overlays.emptyHint')}>
-            <Button {...addProps} variant="primary" />
-          </EmptyState>
-        }
+        emptyState={<NoOverlays onAdd={pickOverlays} />}
       />
     </TabFrame>
   );

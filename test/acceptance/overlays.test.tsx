@@ -198,3 +198,20 @@ test('removes the background', async () => {
 
   expect(screen.queryByTestId('stage-image')).toBeNull();
 });
+
+test('draws a preloaded bitmap first and the file once that is displayed', async () => {
+  const services = createServicesWithMedia('message.png');
+  Object.assign(services.mediaDecoder, {
+    getPreloadedImage: () => ({ uri: 'preloaded' }),
+  });
+  await renderApp({ services, setup: { overlays: [MESSAGE_OVERLAY] } });
+  expect(screen.getByTestId('stage-image')).toHaveProp('source', [
+    { uri: 'preloaded' },
+  ]);
+
+  fireEvent(screen.getByTestId('stage-image'), 'display');
+
+  expect(screen.getByTestId('stage-image')).toHaveProp('source', [
+    { uri: 'file:///app/media/message.png' },
+  ]);
+});

@@ -14,9 +14,9 @@ import {
   confirmAndRemove,
 } from '@/components/media/media-dialogs';
 import { MediaSummary } from '@/components/media/media-summary';
+import { ReplaceButton } from '@/components/media/replace-button';
 import { useIsMissing } from '@/components/media/use-media';
 import {
-  Button,
   Card,
   IconButton,
   IconTile,
@@ -45,13 +45,7 @@ function BackgroundCard({
     <Card hasDividers={false}>
       <View className="-mr-2 flex-row items-center gap-1">
         <MediaSummary file={background} />
-        {isMissing ? (
-          <Button
-            size="small"
-            label={t('media.replace')}
-            onPress={() => chooseBackground(app)}
-          />
-        ) : (
+        {!isMissing && (
           <IconButton
             variant="quiet"
             icon="swap-horizontal-outline"
@@ -75,7 +69,9 @@ function BackgroundCard({
           }
         />
       </View>
-      {!isMissing && (
+      {isMissing ? (
+        <ReplaceButton onPress={() => chooseBackground(app)} />
+      ) : (
         <OpacityRow
           opacity={background.opacity}
           onChange={opacity => setBackgroundOpacity(app, opacity)}

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
@@ -17,6 +17,7 @@ import {
   confirmAndRemove,
 } from '@/components/media/media-dialogs';
 import { MediaSummary } from '@/components/media/media-summary';
+import { ReplaceButton } from '@/components/media/replace-button';
 import { useIsMissing, useMedia } from '@/components/media/use-media';
 import { Button, Icon } from '@/components/ui';
 import type { Overlay } from '@/setup/schema';
@@ -29,6 +30,8 @@ interface OverlayCardProps {
   index: number;
   overlayCount: number;
   createDragGesture: (overlayId: string) => PanGesture;
+  /** Scrolls a card that has just expanded into view. */
+  revealCard: (card: View) => void;
 }
 
 function DragHandle(): ReactElement {
@@ -101,12 +104,14 @@ export const OverlayCard = memo(function OverlayCard({
   index,
   overlayCount,
   createDragGesture,
+  revealCard,
 }: OverlayCardProps): ReactElement {
   const app = useApp();
   const { t } = useTranslation();
   const { id } = overlay;
   const isMissing = useIsMissing(overlay);
   const isSelected = useMedia(media => media.selectedOverlayId === id);
+  const cardRef = useRef<View>(null);
   const dragGesture = useMemo(
     () => createDragGesture(id),
     [createDragGesture, id],
@@ -121,6 +126,11 @@ export const OverlayCard = memo(function OverlayCard({
       { name: 'moveToBottom', targetIndex: lastIndex },
     ] as const
   ).filter(move => move.targetIndex !== index);
+
+  function toggleSelection(): void {
+    selectOverlay(app, isSelected ? null : id);
+    requestAnimationFrame(() => cardRef.current && revealCard(cardRef.current));
+  }
 
   function replaceFile(): Promise<void> {
     const title = t('media.replaceTitle', { name: overlay.fileName });
@@ -138,6 +148,8 @@ export const OverlayCard = memo(function OverlayCard({
 
   return (
     <View
+      ref={cardRef}
+      collapsable={false}
       className={`rounded-card border bg-card ${isSelected ? 'border-primaryText' : 'border-transparent'}`}>
       <View className="flex-row items-center">
         <Pressable
@@ -150,21 +162,19 @@ export const OverlayCard = memo(function OverlayCard({
             label: t(`overlays.${name}`),
           }))}
           onAccessibilityAction={event => runMove(event.nativeEvent.actionName)}
-          onPress={() => selectOverlay(app, isSelected ? null : id)}
+          onPress={toggleSelection}
           className="flex-1 flex-row pl-4 pr-1 active:opacity-60">
           <MediaSummary file={overlay} thumbnailFit="contain" />
         </Pressable>
-        {isMissing && (
-          <Button
-            size="small"
-            label={t('media.replace')}
-            onPress={replaceFile}
-          />
-        )}
         <GestureDetector gesture={dragGesture}>
           <DragHandle />
         </GestureDetector>
       </View>
+      {isMissing && (
+        <View className="px-4">
+          <ReplaceButton onPress={replaceFile} />
+        </View>
+      )}
       {isSelected && <OverlayControls overlay={overlay} />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, View, type LayoutChangeEvent } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -16,6 +16,8 @@ import { useOverlayDrag, type OverlayDrag } from './use-overlay-drag';
 
 /** In list heights. A drag widens it, or its row would unmount off screen. */
 const RENDER_WINDOW = { idle: 5, dragging: 201 };
+
+const REVEAL_MARGIN = 12;
 
 interface OverlayListProps {
   header: ReactElement;
@@ -77,20 +79,29 @@ export function OverlayList({
     return false;
   }
 
+  const revealView = useCallback(
+    (view: Pick<View, 'measureInWindow'>) =>
+      frameRef.current?.measureInWindow(
+        (_listX, listY, _listWidth, listHeight) =>
+          view.measureInWindow((_x, y, _width, height) => {
+            const overflow = y + height + REVEAL_MARGIN - (listY + listHeight);
+            if (overflow > 0) {
+              listRef.current?.scrollToOffset({
+                offset: metricsRef.current.scrollOffset + overflow,
+              });
+            }
+          }),
+      ),
+    [listRef, metricsRef],
+  );
+
   /** The soft keyboard shrinks the list, which may cover the focused field. */
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const { height } = nativeEvent.layout;
-    metricsRef.current.height = height;
-    frameRef.current?.measureInWindow((_listX, listY) =>
-      store
-        .getState()
-        .focusedField?.measureInWindow((_x, y, _width, fieldHeight) => {
-          const distance = y - listY - (height - fieldHeight) / 2;
-          listRef.current?.scrollToOffset({
-            offset: Math.max(0, metricsRef.current.scrollOffset + distance),
-          });
-        }),
-    );
+    metricsRef.current.height = nativeEvent.layout.height;
+    const { focusedField } = store.getState();
+    if (focusedField) {
+      revealView(focusedField);
+    }
   }
 
   return (
@@ -136,6 +147,7 @@ export function OverlayList({
               index={index}
               overlayCount={overlays.length}
               createDragGesture={createDragGesture}
+              revealCard={revealView}
             />
             {drag?.dropIndex === index && item !== draggedOverlay && (
               <DropIndicator drag={drag} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   changeVideoSettings,
@@ -11,6 +11,9 @@ import { useApp } from '@/components/app/app-context';
 import { Button, IconButton } from '@/components/ui';
 import type { VideoOverlay } from '@/setup/schema';
 
+/** Below this width, in points at the user's text size, Play has no label. */
+const MIN_LABELED_WIDTH = 360;
+
 export function TransportControls({
   video,
 }: {
@@ -19,22 +22,28 @@ export function TransportControls({
   const app = useApp();
   const { t } = useTranslation();
   const { playing, loop, muted } = video;
+  const { width, fontScale } = useWindowDimensions();
+  const playProps = {
+    variant: 'primary',
+    icon: playing ? 'pause' : 'play',
+    label: t(playing ? 'video.pause' : 'video.play'),
+    onPress: () => toggleVideo(app),
+  } as const;
   return (
-    <View className="flex-row flex-wrap items-center gap-2 pb-4 pt-1">
+    <View className="flex-row items-center justify-between gap-2 pb-4 pt-1">
       <IconButton
         size="large"
         icon="play-skip-back"
         label={t('video.rewind')}
         onPress={() => rewindVideo(app)}
       />
-      <View className="grow">
-        <Button
-          variant="primary"
-          icon={playing ? 'pause' : 'play'}
-          label={t(playing ? 'video.pause' : 'video.play')}
-          onPress={() => toggleVideo(app)}
-        />
-      </View>
+      {width / fontScale < MIN_LABELED_WIDTH ? (
+        <IconButton {...playProps} size="large" />
+      ) : (
+        <View className="flex-1">
+          <Button {...playProps} />
+        </View>
+      )}
       <IconButton
         size="large"
         icon="repeat"

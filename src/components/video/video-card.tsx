@@ -8,8 +8,9 @@ import { useApp } from '@/components/app/app-context';
 import { formatByteCount, formatDuration } from '@/components/app/format';
 import { confirmAndRemove } from '@/components/media/media-dialogs';
 import { MediaSummary } from '@/components/media/media-summary';
+import { ReplaceButton } from '@/components/media/replace-button';
 import { useIsMissing } from '@/components/media/use-media';
-import { Button, Card, IconButton } from '@/components/ui';
+import { Card, IconButton } from '@/components/ui';
 import type { VideoFrame } from '@/services/media-decoder';
 import type { VideoOverlay } from '@/setup/schema';
 
@@ -89,9 +90,6 @@ export function VideoCard({ video, onReplace }: VideoCardProps): ReactElement {
             formatByteCount(video.byteCount, i18n.language),
           ]}
         />
-        {isMissing && (
-          <Button size="small" label={t('media.replace')} onPress={onReplace} />
-        )}
         <IconButton
           variant="quiet"
           icon="ellipsis-horizontal"
@@ -99,6 +97,7 @@ export function VideoCard({ video, onReplace }: VideoCardProps): ReactElement {
           onPress={showActions}
         />
       </View>
+      {isMissing && <ReplaceButton onPress={onReplace} />}
       {!isMissing && <Scrubber video={video} />}
       {!isMissing && <TransportControls video={video} />}
     </Card>
