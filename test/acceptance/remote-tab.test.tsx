@@ -178,6 +178,16 @@ describe('the log', () => {
     expect(screen.getByText(/^Sent by 192\.168\.1\.66/)).toBeOnTheScreen();
   });
 
+  test('shows the last message of a burst', async () => {
+    const { receive } = await openRemoteTab();
+
+    await receive(packMessage('/first'));
+    await receive(packMessage('/last'));
+    await advanceTime(500);
+
+    expect(screen.getByText('/last')).toBeOnTheScreen();
+  });
+
   test('empties with Clear', async () => {
     const { receive } = await openRemoteTab();
     await receive(packMessage('/screen/on'));

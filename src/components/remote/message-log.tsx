@@ -9,6 +9,8 @@ import { Button, Card, Section, Text } from '@/components/ui';
 import { findOscCommand } from '@/osc/address-table';
 import type { OscLogEntry } from '@/stores/osc';
 
+import { useLogEntries } from './use-log-entries';
+
 const TEST_ADDRESS = '/screen/toggle';
 
 const RESULT_COLORS = {
@@ -72,7 +74,7 @@ function EmptyLog(): ReactElement {
 export function MessageLog(): ReactElement {
   const { t } = useTranslation();
   const app = useApp();
-  const entries = useStore(app.stores.oscLog, log => log.entries);
+  const entries = useLogEntries();
   const isEmpty = entries.length === 0;
   return (
     <Section
