@@ -6,12 +6,9 @@ import {
   type KeyEvent,
 } from '../../modules/hardware-input';
 
-/** Without a `pressId`, an event counts as a new press, so no cue is dropped. */
 function isRepeatOf(event: KeyEvent, previousEvent: KeyEvent | null): boolean {
   return (
-    event.pressId !== undefined &&
-    event.pressId === previousEvent?.pressId &&
-    event.key === previousEvent.key
+    event.pressId === previousEvent?.pressId && event.key === previousEvent.key
   );
 }
 
