@@ -24,8 +24,10 @@ export async function openRelayUdpSocket(
         relay.onclose = handlers.onError;
         resolve();
       } else {
-        const { bytes, host }: RelayDatagram = JSON.parse(data);
-        handlers.onDatagram(new Uint8Array(bytes), host);
+        const batch: RelayDatagram[] = JSON.parse(data);
+        for (const { bytes, host } of batch) {
+          handlers.onDatagram(new Uint8Array(bytes), host);
+        }
       }
     };
   });

@@ -1,7 +1,8 @@
 /**
  * One WebSocket stands for one UDP socket. The browser connects to `/<port>`;
  * the relay sends `BOUND_MESSAGE`, or closes the connection if the bind fails.
- * Each later message, in either direction, is a `RelayDatagram` as JSON.
+ * Each later message is JSON: one `RelayDatagram` from the browser, or an array
+ * of them from the relay.
  */
 export const BOUND_MESSAGE = 'bound';
 

@@ -62,7 +62,9 @@ it('forwards a datagram to the preview', async () => {
 
   controller.send(new Uint8Array([1, 2]), udpPort);
 
-  expect(await readMessage(client)).toBe('{"bytes":[1,2],"host":"127.0.0.1"}');
+  expect(await readMessage(client)).toBe(
+    '[{"bytes":[1,2],"host":"127.0.0.1"}]',
+  );
 });
 
 it('sends only to a numeric loopback address', async () => {

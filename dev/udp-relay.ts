@@ -16,6 +16,9 @@ export interface UdpRelay {
   close(): Promise<void>;
 }
 
+/** A WebSocket message costs Chromium more than the app spends on a cue. */
+const BATCH_MS = 3;
+
 const portSchema = z.int().min(0).max(65535);
 const outgoingDatagramSchema = z.object({
   bytes: z.array(z.number()),
@@ -26,10 +29,16 @@ const outgoingDatagramSchema = z.object({
 async function relayConnection(client: WebSocket, path: string): Promise<void> {
   const clientClosed = new Promise(resolve => client.on('close', resolve));
   const port = portSchema.parse(Number(path.slice(1)));
+  const batch: RelayDatagram[] = [];
   const socket = await openLoopbackUdpSocket(port, {
     onDatagram(bytes, host) {
-      const datagram: RelayDatagram = { bytes: [...bytes], host };
-      client.send(JSON.stringify(datagram));
+      if (batch.length === 0) {
+        setTimeout(
+          () => client.send(JSON.stringify(batch.splice(0))),
+          BATCH_MS,
+        );
+      }
+      batch.push({ bytes: [...bytes], host });
     },
     onError: () => client.close(),
   });
