@@ -3,9 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import type { AppInstance } from '@/commands/app-instance';
 import { recordTouch, startTake, stopTake } from '@/commands/takes';
 
+import { createFakeServices } from '../fakes/fake-services';
 import { openExportTab } from '../support/export';
 import { touchStage } from '../support/gestures';
-import type { LaunchedApp } from '../support/launch-app';
+import { seedStore, type LaunchedApp } from '../support/launch-app';
 import {
   advanceTime,
   LANDSCAPE_DISPLAY,
@@ -63,6 +64,20 @@ test('shares a take as CSV in screen pixels', async () => {
     '1000,0,down,200,400,0,-60,780,1688',
     '1080,0,up,200,400,0,-60,780,1688',
   ]);
+});
+
+test('records between /take/start and /take/stop', async () => {
+  const services = createFakeServices();
+  seedStore(services, 'osc', { enabled: true });
+  const launched = await renderApp({ services, setup: {} });
+
+  await act(async () => services.oscTransport.receiveMessage('/take/start'));
+  await touchStage([{ x: 100, y: 300 }]);
+  await act(async () => services.oscTransport.receiveMessage('/take/stop'));
+  await touchStage([{ x: 100, y: 300 }]);
+  await openTab(launched, 'Export');
+
+  expect((await shareFirstTake(launched)).slice(1)).toHaveLength(2);
 });
 
 test('logs the new screen size after a rotation', async () => {
