@@ -118,8 +118,8 @@ export function PngControls(): ReactElement {
       <ButtonRow>
         <Button
           variant="primary"
-          icon="share-outline"
-          label={t('export.share')}
+          icon={isBusy ? undefined : 'share-outline'}
+          label={t(isBusy ? 'export.busy' : 'export.share')}
           isDisabled={isBusy}
           isUnavailable={!isSizeValid}
           onPress={() => requestExport(sharePng)}
