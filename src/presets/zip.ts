@@ -6,7 +6,6 @@
 import { configure, Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { Inflate } from 'pako';
 
-import { CHUNK_BYTE_COUNT } from '@/media/copy-file';
 import type { FileReader } from '@/services/file-storage';
 
 export {
@@ -14,6 +13,9 @@ export {
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
+
+/** The CRC runs in JavaScript, so a larger chunk would hold up cues. */
+const CRC_CHUNK_BYTE_COUNT = 256 * 2 ** 10;
 
 /** The central directory is read at once, at a length the archive declares. */
 const MAX_READ_BYTE_COUNT = 16 * 2 ** 20;
@@ -58,7 +60,7 @@ class InflateStream {
 configure({
   useWebWorkers: false,
   useCompressionStream: false,
-  chunkSize: CHUNK_BYTE_COUNT,
+  chunkSize: CRC_CHUNK_BYTE_COUNT,
   DecompressionStreamZlib: InflateStream,
 });
 
