@@ -2,6 +2,8 @@ import type { i18n as I18n } from 'i18next';
 
 import type { Preset } from '@/presets/schema';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** For example "Jan 9 · 5 markers · video". The year shows once it differs. */
 export function formatPresetSummary(
   { setup, updatedAt }: Preset,
@@ -24,6 +26,7 @@ export function formatPresetSummary(
     video && t('presets.summary.video'),
     blackout && t('presets.summary.blackout'),
   ]
-    .filter(Boolean)
+    .filter(part => typeof part === 'string')
+    .map(part => part.replaceAll(' ', NO_BREAK_SPACE))
     .join(' · ');
 }
