@@ -16,6 +16,7 @@ import type { AppInstance } from '@/commands/app-instance';
 import { AppContext } from '@/components/app/app-context';
 import { ErrorBoundary } from '@/components/app/error-boundary';
 import { useScreenOrientation } from '@/components/app/use-screen-orientation';
+import { ViewportProvider } from '@/components/stage/use-viewport';
 import { InteractionProvider, ThemeProvider } from '@/components/ui';
 
 import { StageScreen } from './stage-screen';
@@ -25,7 +26,9 @@ const Stack = createNativeStackNavigator<{ stage: undefined }>();
 function GuardedStageScreen(): ReactElement {
   return (
     <ErrorBoundary>
-      <StageScreen />
+      <ViewportProvider>
+        <StageScreen />
+      </ViewportProvider>
     </ErrorBoundary>
   );
 }

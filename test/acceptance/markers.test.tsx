@@ -1,4 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { DEFAULT_SETUP } from '@/setup/defaults';
 
 import {
   dragInEditMode,
@@ -11,6 +14,7 @@ import { CORNERS_AND_CENTER, TWELVE_MARKERS } from '../support/marker-fixtures';
 import {
   LANDSCAPE_DISPLAY,
   openTab,
+  PORTRAIT_DISPLAY,
   press,
   pressKey,
   renderApp,
@@ -95,6 +99,20 @@ test('hides markers on H without deleting them', async () => {
 
   expect(screen.queryAllByTestId(/marker$/i)).toEqual([]);
   expect(screen.getByText('5/12')).toBeOnTheScreen();
+});
+
+test("keeps markers still when Android's keyboard brings back the navigation bar", async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const typedText = { ...DEFAULT_SETUP.typedText, enabled: true };
+  await renderApp({ setup: { markers: CORNERS_AND_CENTER, typedText } });
+
+  setDisplay({
+    ...PORTRAIT_DISPLAY,
+    insets: { ...PORTRAIT_DISPLAY.insets, bottom: 82 },
+  });
+  platform.restore();
+
+  expect(screen.getByTestId('marker')).toHaveStyle({ top: 408.5 });
 });
 
 describe('edit mode', () => {
