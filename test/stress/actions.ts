@@ -9,11 +9,8 @@ import { addOverlays, deleteOverlay, moveOverlay } from '@/commands/overlays';
 import { exportPreset, importPreset } from '@/commands/preset-archives';
 import { listPresets } from '@/commands/preset-index';
 import { resetToDefaults } from '@/commands/settings';
-import {
-  deletePreset,
-  renamePreset,
-  savePreset,
-} from '@/commands/store-preset';
+import { deletePreset, renamePreset } from '@/commands/edit-preset';
+import { savePreset } from '@/commands/save-preset';
 import { typeText } from '@/commands/typing';
 import { importVideo, removeVideo } from '@/commands/video-file';
 import { OSC_COMMANDS } from '@/osc/address-table';

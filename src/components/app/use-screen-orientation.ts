@@ -1,16 +1,20 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import type { ScreenOrientation } from '@/services/device';
 
 import { useApp, usePreferences, useUi } from './app-context';
 
 const STACK_ORIENTATIONS = {
-  automatic: 'all',
+  // On Android, 'all' would ignore the user's rotation lock.
+  automatic: Platform.OS === 'android' ? 'default' : 'all',
   portrait: 'portrait',
   landscape: 'landscape',
 } as const;
 
-type StackOrientation = ScreenOrientation | 'all' | 'portrait' | 'landscape';
+type StackOrientation =
+  | ScreenOrientation
+  | (typeof STACK_ORIENTATIONS)[keyof typeof STACK_ORIENTATIONS];
 
 /** The native stack's `orientation`: the preference, or frozen while locked. */
 export function useScreenOrientation(): StackOrientation {

@@ -49,6 +49,7 @@ function AccessibleStage(): ReactElement {
         { name: 'openMenu', label: t('stage.openMenu') },
       ]}
       onAccessibilityAction={() => openMenu(app)}
+      onAccessibilityTap={() => openMenu(app)}
       className="absolute inset-0"
     />
   );

@@ -72,7 +72,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={range.min}
       aria-valuemax={range.max}
@@ -80,7 +81,8 @@ export function Slider({
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={event => adjustValue(event.nativeEvent.actionName)}
-      className="-mx-2.5 h-11 flex-1 justify-center">
+      // The library's touch area would otherwise cover the neighboring rows.
+      className="-mx-2.5 h-11 flex-1 justify-center overflow-hidden">
       <View className="absolute inset-x-[22px] h-1.5 overflow-hidden rounded-full bg-track">
         {gradient ? (
           <GradientFill colors={gradient} />

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useInteraction } from './interaction';
 import { MAX_FONT_SCALE, Text } from './text';
@@ -8,7 +8,7 @@ import { useThemeColors } from './theme';
 const VARIANT_CLASSES = {
   text: 'min-h-12 rounded-swatch bg-control px-3.5 py-3 font-regular text-[15px]',
   /** ValueField draws the fill, which is smaller than the touch target. */
-  value: 'min-h-11 p-0 font-mono text-[13px]',
+  value: 'min-h-11 py-0 pr-0 font-mono text-[13px]',
 };
 
 export interface TextFieldProps extends Omit<
@@ -26,11 +26,19 @@ export function TextField({
   variant = 'text',
   className = '',
   onFocusChange,
+  autoFocus,
   ...props
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
   const { store } = useInteraction();
   const inputRef = useRef<TextInput>(null);
+
+  // The native autoFocus skips selectTextOnFocus on iOS.
+  useEffect(() => {
+    if (autoFocus) {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus]);
 
   useEffect(() => {
     const input = inputRef.current;
@@ -62,7 +70,9 @@ export function TextField({
       disableFullscreenUI
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primaryText}
+      cursorColor={colors.primaryText}
+      // Android draws the highlight in exactly this color, so it is translucent.
+      selectionColor={`${colors.primary}${Platform.OS === 'android' ? '66' : ''}`}
       className={`text-text outline-none ${VARIANT_CLASSES[variant]} ${className}`}
       onFocus={handleFocus}
       onBlur={handleBlur}

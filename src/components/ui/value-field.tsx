@@ -11,7 +11,7 @@ import {
 } from './use-field-draft';
 
 const MONO_CHARACTER_WIDTH = 7.8;
-const HORIZONTAL_PADDING = 16;
+const MIN_PADDING = 8;
 
 interface InputOptions extends Pick<
   TextInputProps,
@@ -34,8 +34,14 @@ export function ValueField({
   ...inputProps
 }: ValueFieldProps): ReactElement {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const width =
-    characterCount * MONO_CHARACTER_WIDTH * fontScale + HORIZONTAL_PADDING;
+  const characterWidth = MONO_CHARACTER_WIDTH * fontScale;
+  const width = characterCount * characterWidth + 2 * MIN_PADDING;
+  // Centered by padding: on Android, textAlign center blocks the Menu's scroll.
+  const shownText = draft.text || (inputProps.placeholder ?? '');
+  const paddingLeft = Math.max(
+    MIN_PADDING,
+    (width - shownText.length * characterWidth) / 2,
+  );
   const [hasFocus, setHasFocus] = useState(false);
   const focusClass = hasFocus ? 'border-primaryText' : 'border-control';
   return (
@@ -58,7 +64,7 @@ export function ValueField({
         autoCapitalize="none"
         returnKeyType="done"
         selectTextOnFocus
-        style={{ textAlign: 'center' }}
+        style={{ paddingLeft }}
         className="relative w-full"
         {...inputProps}
       />

@@ -74,6 +74,7 @@ export function MarkerHandles({
       aria-label={t('edit.marker', { number: index + 1 })}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => onActivate(id)}
+      onAccessibilityTap={() => onActivate(id)}
       style={getBoxStyle({
         ...box,
         width: MIN_TOUCH_TARGET,
