@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import JSZip from 'jszip';
 
 import { mapMediaPaths, parseManifest } from '@/presets/schema';
@@ -8,22 +6,16 @@ import type { Setup } from '@/setup/schema';
 import { INLINED_SAMPLE_SETUP, SAMPLE_SETUP } from '../test/fixtures/presets';
 import { launchWithMedia } from './support/media';
 import {
+  exportArchive,
   importArchive,
   launchWithPresets,
+  reinstallApp,
   saveCurrentSetup,
-  showPresetActions,
 } from './support/presets';
 import type { Preview } from './support/preview';
 import { expect, test } from './support/test';
 
 const STAGE_POINT = { x: 195, y: 100 };
-
-async function exportArchive(preview: Preview, name: string): Promise<Buffer> {
-  const pendingDownload = preview.page.waitForEvent('download');
-  await showPresetActions(preview, name);
-  await preview.tap('Export file');
-  return readFileSync(await (await pendingDownload).path());
-}
 
 /** The archive's setup, with each path replaced by its file's bytes. */
 async function readInlinedSetup(bytes: Buffer): Promise<Setup> {
@@ -43,9 +35,7 @@ async function moveSampleToFreshInstall(preview: Preview): Promise<void> {
   await preview.openTab('presets');
   await saveCurrentSetup(preview, 'Kitchen');
   const bytes = await exportArchive(preview, 'Kitchen');
-  await preview.page.addInitScript(() => localStorage.clear());
-  await preview.page.evaluate(() => caches.delete('keyplate-files'));
-  await preview.launch();
+  await reinstallApp(preview);
   await preview.openTab('presets');
   await importArchive(preview, bytes);
   await preview.tap('Kitchen');

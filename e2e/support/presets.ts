@@ -5,6 +5,7 @@ import { serializeManifest } from '@/presets/schema';
 import { DEFAULT_SETUP } from '@/setup/defaults';
 import { SWATCHES } from '@/setup/swatches';
 
+import { shareWith } from './export';
 import type { Preview } from './preview';
 import { seedFiles } from './seed-files';
 
@@ -71,4 +72,19 @@ export async function importArchive(
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(bytes),
   });
+}
+
+export async function exportArchive(
+  preview: Preview,
+  name: string,
+): Promise<Buffer> {
+  await showPresetActions(preview, name);
+  return shareWith(preview, preview.t('presets.actions.export'));
+}
+
+/** Deletes all settings and files, and launches again. */
+export async function reinstallApp(preview: Preview): Promise<void> {
+  await preview.page.addInitScript(() => localStorage.clear());
+  await preview.page.evaluate(() => caches.delete('keyplate-files'));
+  await preview.launch();
 }

@@ -75,10 +75,15 @@ async function collectFiles(app: AppInstance): Promise<void> {
   if (persistence.unreadableNames.length > 0 || !(await persistence.flush())) {
     return;
   }
+  // The preset index needs no backup: it is rebuilt from the directories.
+  const backupTexts = await persistence.readBackupTexts([
+    'setup',
+    'previousSetup',
+  ]);
   const keptPaths = [
     ...referencedPaths,
     ...unreadableDirectories,
-    ...(await persistence.readBackupTexts()).flatMap(extractMediaPaths),
+    ...backupTexts.flatMap(extractMediaPaths),
   ];
   for (const directory of [MEDIA_DIRECTORY, PRESETS_DIRECTORY]) {
     await removeAllExcept(services.fileStorage, directory, keptPaths);

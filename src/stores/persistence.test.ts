@@ -88,7 +88,9 @@ describe('reading', () => {
     const { persistence } = await loadSetup('{"version":1,');
     await persistence.flush();
 
-    expect(await persistence.readBackupTexts()).toEqual(['{"version":1,']);
+    expect(await persistence.readBackupTexts(['setup'])).toEqual([
+      '{"version":1,',
+    ]);
   });
 
   test('keeps the other stores when one is corrupt', async () => {

@@ -29,7 +29,6 @@ export class Persistence {
   /** The stores that fell back to their defaults at this launch. */
   readonly unreadableNames: string[] = [];
 
-  private readonly loadedNames: string[] = [];
   private readonly unsavedStates = new Map<string, unknown>();
   private lastWrite: Promise<boolean> = Promise.resolve(true);
   private debounceTimer: Timer | undefined;
@@ -42,7 +41,6 @@ export class Persistence {
     schema: z.ZodType<State>,
     defaultState: State,
   ): Promise<StoreApi<State>> {
-    this.loadedNames.push(name);
     const initialState = await this.readState(name, schema, defaultState);
     const store = createStore<State>(() => initialState);
     store.subscribe(state => this.scheduleWrite(name, state));
@@ -63,9 +61,9 @@ export class Persistence {
   }
 
   /** The unreadable values kept aside at this launch or an earlier one. */
-  async readBackupTexts(): Promise<string[]> {
+  async readBackupTexts(names: string[]): Promise<string[]> {
     const texts = await Promise.all(
-      this.loadedNames.map(name => this.storage.getItem(getBackupKey(name))),
+      names.map(name => this.storage.getItem(getBackupKey(name))),
     );
     return texts.filter(text => text !== null);
   }

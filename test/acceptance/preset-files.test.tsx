@@ -202,13 +202,14 @@ describe('a file opened with the app', () => {
     expect(screen.getByText(OFFER_TEXT)).toBeOnTheScreen();
   });
 
-  test('is offered only once the Stage is unlocked', async () => {
+  test('waits on a locked Stage until the Menu is opened', async () => {
     const { app, services } = await renderApp();
     act(() => lockStage(app));
 
     act(() => services.incomingFiles.openFile(createArchiveFile()));
-    expect(screen.queryByTestId('menu')).toBeNull();
     await act(async () => unlockStage(app));
+    expect(screen.queryByTestId('menu')).toBeNull();
+    await act(async () => services.hardwareInput.shiftClick());
 
     expect(screen.getByText(OFFER_TEXT)).toBeOnTheScreen();
   });
