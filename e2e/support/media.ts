@@ -9,6 +9,7 @@ import {
   type MediaFixtureName,
 } from '../../test/fixtures/media';
 import type { Preview } from './preview';
+import { seedFiles } from './seed-files';
 
 /** Launches with the fixture behind each file of `setup` already in storage. */
 export async function launchWithMedia(
@@ -23,18 +24,7 @@ export async function launchWithMedia(
     .map(path => ({ path, name: getBaseName(path) as MediaFixtureName }))
     .filter(({ name }) => !missingNames.includes(name))
     .map(({ path, name }) => ({ path, bytes: [...readMediaFixture(name)] }));
-  // Cache Storage needs a page of the same origin that is not the app.
-  await preview.page.route('**/blank', route => route.fulfill({ body: '' }));
-  await preview.page.goto('/blank');
-  await preview.page.evaluate(async storedFiles => {
-    const cache = await caches.open('keyplate-files');
-    for (const { path, bytes } of storedFiles) {
-      await cache.put(
-        `/${encodeURIComponent(path)}`,
-        new Response(new Uint8Array(bytes)),
-      );
-    }
-  }, files);
+  await seedFiles(preview, files);
   await preview.launch(setup);
 }
 
