@@ -2,7 +2,7 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { englishStrings } from './en';
+import englishStrings from './en/strings.json';
 import { loadStrings } from './languages';
 import { matchLanguage } from './match-language';
 

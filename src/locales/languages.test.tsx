@@ -3,17 +3,15 @@ import { render, screen } from '@testing-library/react-native';
 import { MarkdownView } from '@/components/guide/markdown-view';
 import { OSC_COMMANDS } from '@/osc/address-table';
 
-import { englishStrings } from './en';
 import { guidePages as englishPages } from './en/guide';
+import englishStrings from './en/strings.json';
 import { GUIDE_PAGE_IDS } from './guide-pages';
 import {
-  LANGUAGE_LOADERS,
+  LANGUAGES,
   loadGuidePages,
   loadStrings,
   type Language,
 } from './languages';
-
-const REGISTERED_LANGUAGES = Object.keys(LANGUAGE_LOADERS) as Language[];
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const PLACEHOLDER = /{{.*?}}/g;
@@ -68,7 +66,7 @@ test('the Guide names only OSC addresses that exist', () => {
   );
 });
 
-describe.each(REGISTERED_LANGUAGES)('%s', language => {
+describe.each(LANGUAGES)('%s', language => {
   const expectedStrings = getExpectedStrings(language);
   const strings = flattenStrings(loadStrings(language));
   let pages: typeof englishPages;

@@ -1,4 +1,3 @@
-import { englishStrings } from './en';
 import type { GuidePages } from './guide-pages';
 
 /** Each language's name in that language, in the picker's order. */
@@ -19,27 +18,62 @@ export type Language = keyof typeof LANGUAGE_NAMES;
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
-type Loaders = [
-  loadStrings: () => object,
-  loadGuide: () => Promise<{ guidePages: GuidePages }>,
-];
+interface Loaders {
+  loadStrings: () => object;
+  loadGuide: () => Promise<{ guidePages: GuidePages }>;
+}
 
 /**
  * A module is evaluated when its loader first runs. JSON takes require(): Node
  * refuses to import() it without an attribute, and Metro refuses the attribute.
  */
-export const LANGUAGE_LOADERS: { en: Loaders } & Partial<
-  Record<Language, Loaders>
-> = {
-  en: [() => englishStrings, () => import('./en/guide')],
+export const LANGUAGE_LOADERS: Record<Language, Loaders> = {
+  en: {
+    loadStrings: () => require('./en/strings.json'),
+    loadGuide: () => import('./en/guide'),
+  },
+  de: {
+    loadStrings: () => require('./de/strings.json'),
+    loadGuide: () => import('./de/guide'),
+  },
+  es: {
+    loadStrings: () => require('./es/strings.json'),
+    loadGuide: () => import('./es/guide'),
+  },
+  fr: {
+    loadStrings: () => require('./fr/strings.json'),
+    loadGuide: () => import('./fr/guide'),
+  },
+  it: {
+    loadStrings: () => require('./it/strings.json'),
+    loadGuide: () => import('./it/guide'),
+  },
+  nl: {
+    loadStrings: () => require('./nl/strings.json'),
+    loadGuide: () => import('./nl/guide'),
+  },
+  'pt-BR': {
+    loadStrings: () => require('./pt-BR/strings.json'),
+    loadGuide: () => import('./pt-BR/guide'),
+  },
+  ja: {
+    loadStrings: () => require('./ja/strings.json'),
+    loadGuide: () => import('./ja/guide'),
+  },
+  ko: {
+    loadStrings: () => require('./ko/strings.json'),
+    loadGuide: () => import('./ko/guide'),
+  },
+  'zh-Hans': {
+    loadStrings: () => require('./zh-Hans/strings.json'),
+    loadGuide: () => import('./zh-Hans/guide'),
+  },
 };
 
 export function loadStrings(language: Language): object {
-  const [load] = LANGUAGE_LOADERS[language] ?? LANGUAGE_LOADERS.en;
-  return load();
+  return LANGUAGE_LOADERS[language].loadStrings();
 }
 
 export async function loadGuidePages(language: Language): Promise<GuidePages> {
-  const [, load] = LANGUAGE_LOADERS[language] ?? LANGUAGE_LOADERS.en;
-  return (await load()).guidePages;
+  return (await LANGUAGE_LOADERS[language].loadGuide()).guidePages;
 }

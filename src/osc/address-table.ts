@@ -18,7 +18,7 @@ import {
   rewindVideo,
   toggleVideo,
 } from '@/commands/video';
-import type { englishStrings } from '@/locales/en';
+import type englishStrings from '@/locales/en/strings.json';
 import type { OscMessage } from '@/services/osc-transport';
 
 import {

@@ -61,6 +61,17 @@ async function exportSample() {
   await advanceTime(TRANSFER_MS);
 }
 
+test('warns when this device cannot play the video of an imported preset', async () => {
+  const launched = await openPresetsTab();
+  jest
+    .spyOn(launched.services.mediaDecoder, 'probeVideo')
+    .mockRejectedValue(new Error('no supported video track'));
+
+  await importFile(launched);
+
+  expect(screen.getByText("This video can't be played")).toBeOnTheScreen();
+});
+
 test('restores an exported preset and its media after all data is deleted', async () => {
   const source = await openWithSavedSample();
   await exportSample();

@@ -111,3 +111,24 @@ export async function resolveNameClash(
   const nextName = answer && (await promptForName(app, name));
   return nextName === null ? null : resolveNameClash(app, nextName);
 }
+
+/** A preset from another device may hold a codec that this one lacks. */
+export async function warnOfUnsupportedVideo(
+  app: AppInstance,
+  { setup: { video } }: Preset,
+): Promise<void> {
+  const { t } = app.i18n;
+  const { fileStorage, mediaDecoder } = app.services;
+  if (video) {
+    await mediaDecoder.probeVideo(fileStorage.getUri(video.fileUri)).catch(() =>
+      showActionsDialog(app, {
+        icon: 'videocam-off-outline',
+        title: t('media.importErrors.unsupported_codec.title'),
+        message: t('media.importErrors.unsupported_codec.message', {
+          name: video.fileName,
+        }),
+        actions: [],
+      }),
+    );
+  }
+}

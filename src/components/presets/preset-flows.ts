@@ -17,6 +17,7 @@ import {
   promptForNewName,
   resolveNameClash,
   showPresetFailure,
+  warnOfUnsupportedVideo,
 } from './preset-dialogs';
 
 /** With a zip type, Android recipients append .zip to the file's name. */
@@ -54,6 +55,9 @@ async function importFile(
     resolveNameClash(app, name),
   );
   void reportResult(app, result, 'presets.imported');
+  if (result.status === 'ok') {
+    void warnOfUnsupportedVideo(app, result.preset);
+  }
   return result.status;
 }
 
