@@ -115,7 +115,7 @@ test('scrubs with a screen reader', async () => {
   const { videoPlayer } = await openVideoTab(CLIP_VIDEO);
 
   fireEvent(
-    screen.getByRole('slider', { name: 'Position' }),
+    screen.getByRole('adjustable', { name: 'Position' }),
     'accessibilityAction',
     {
       nativeEvent: { actionName: 'increment' },

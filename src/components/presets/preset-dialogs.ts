@@ -5,7 +5,7 @@ import type { PresetFailure } from '@/commands/preset-result';
 import { checkPresetName, type PresetTarget } from '@/commands/commit-preset';
 import { formatByteCount } from '@/components/app/format';
 import { MAX_PRESET_NAME_LENGTH } from '@/presets/names';
-import { MAX_PRESET_COUNT } from '@/presets/schema';
+import { MAX_PRESET_COUNT, type Preset } from '@/presets/schema';
 
 export async function showPresetFailure(
   app: AppInstance,
