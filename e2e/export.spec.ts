@@ -3,7 +3,7 @@ import { PNG } from 'pngjs';
 import { DEFAULT_SETUP } from '@/setup/defaults';
 import type { Setup } from '@/setup/schema';
 
-import { shareWith } from './support/export';
+import { shareFileByButton } from './support/export';
 import { launchWithMedia } from './support/media';
 import {
   findBounds,
@@ -98,7 +98,7 @@ async function exportPng(
     await preview.submitField('Width', String(size[0]));
     await preview.submitField('Height', String(size[1]));
   }
-  return PNG.sync.read(await shareWith(preview, 'Export'));
+  return PNG.sync.read(await shareFileByButton(preview, 'Export'));
 }
 
 test.describe('at a pixel ratio of 2.625', () => {

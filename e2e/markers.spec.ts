@@ -132,7 +132,7 @@ test.describe('move with swipe', () => {
   });
 
   test('corner markers stay put', async ({ preview, page }) => {
-    await preview.drag([FROM], [TO]);
+    await preview.fling([FROM], [TO]);
 
     expect(await getCenter(page.getByTestId('cornerMarker').first())).toEqual({
       x: 44,
@@ -144,7 +144,7 @@ test.describe('move with swipe', () => {
     preview,
     page,
   }) => {
-    await preview.drag([FROM], [TO]);
+    await preview.fling([FROM], [TO]);
 
     await page.keyboard.press('r');
 

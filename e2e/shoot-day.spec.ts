@@ -2,7 +2,7 @@ import { PNG } from 'pngjs';
 
 import { packMessage } from '../test/osc/packets';
 import { findFreeUdpPort, openUdpController } from '../test/osc/udp-controller';
-import { shareWith } from './support/export';
+import { shareFileByButton } from './support/export';
 import { pickOverlays } from './support/media';
 import {
   exportArchive,
@@ -64,7 +64,7 @@ test('a new user saves three scenes, cues them, moves one and exports its plate'
   await preview.tap('Nuit à Paris');
   await preview.openTab('export');
   await preview.tap('HD');
-  const plate = PNG.sync.read(await shareWith(preview, 'Export'));
+  const plate = PNG.sync.read(await shareFileByButton(preview, 'Export'));
 
   expect({
     backdrop: readPngPixel(plate, { x: 960, y: 20 }),

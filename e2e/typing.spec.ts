@@ -30,6 +30,16 @@ test('types Tab, Space, Backspace and the shortcut letters', async ({
   await expectStageText(preview, 'm\th r');
 });
 
+test('keeps editing the end of the text after an arrow key', async ({
+  preview,
+}) => {
+  await launchTyping(preview);
+
+  await pressKeys(preview, 'a', 'b', 'ArrowLeft', 'c', 'x', 'Backspace', 'd');
+
+  await expectStageText(preview, 'abcd');
+});
+
 test('loses no key of fast typing', async ({ preview }) => {
   const text = 'The quick brown fox jumps over the lazy dog. '.repeat(4);
   await launchTyping(preview);

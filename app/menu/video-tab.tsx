@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { startEditing } from '@/commands/edit-mode';
-import { changeVideoSettings } from '@/commands/video';
+import { updateVideo } from '@/commands/video';
 import { importVideo } from '@/commands/video-file';
 import { useApp, useSetup, useUi } from '@/components/app/app-context';
 import {
@@ -62,7 +62,7 @@ function VideoControls({ video }: { video: VideoOverlay }): ReactElement {
           unit="percent"
           range={VIDEO_SIZE_RANGE}
           value={video.sizePct}
-          onChange={sizePct => changeVideoSettings(app, { sizePct })}
+          onChange={sizePct => updateVideo(app, { sizePct })}
         />
       </Card>
       <Button

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Preview } from './preview';
 
 /** The share sheet's stand-in is a download. Resolves to the shared bytes. */
-export async function shareWith(
+export async function shareFileByButton(
   { page }: Preview,
   buttonName: string,
 ): Promise<Buffer> {
@@ -16,7 +16,10 @@ export async function shareWith(
 
 /** Resolves to the rows of the first take, without the header, split into fields. */
 export async function shareFirstTake(preview: Preview): Promise<string[][]> {
-  const csv = await shareWith(preview, preview.t('takes.share', { number: 1 }));
+  const csv = await shareFileByButton(
+    preview,
+    preview.t('takes.share', { number: 1 }),
+  );
   return csv
     .toString()
     .trimEnd()

@@ -5,7 +5,7 @@ import { serializeManifest } from '@/presets/schema';
 import { DEFAULT_SETUP } from '@/setup/defaults';
 import { SWATCHES } from '@/setup/swatches';
 
-import { shareWith } from './export';
+import { shareFileByButton } from './export';
 import type { Preview } from './preview';
 import { seedFiles } from './seed-files';
 
@@ -79,7 +79,7 @@ export async function exportArchive(
   name: string,
 ): Promise<Buffer> {
   await showPresetActions(preview, name);
-  return shareWith(preview, preview.t('presets.actions.export'));
+  return shareFileByButton(preview, preview.t('presets.actions.export'));
 }
 
 /** Deletes all settings and files, and launches again. */

@@ -16,6 +16,7 @@ import type { MenuTab } from '@/stores/ui';
 import type { Device } from './devices';
 
 const DRAG_STEP_COUNT = 10;
+const STOP_MS = 200;
 
 /** Comfortably longer than the app's animations and its write debounce. */
 const SETTLE_MS = 450;
@@ -145,9 +146,18 @@ export class Preview {
     }
   }
 
+  /** Lifts the fingers while they move. */
+  async fling(from: Point[], to: Point[]): Promise<void> {
+    await this.touch('touchStart', from);
+    await this.moveFingers(from, to);
+    await this.touch('touchEnd');
+  }
+
+  /** Stops before lifting, since Chromium ignores the tap that follows a fling. */
   async drag(from: Point[], to: Point[]): Promise<void> {
     await this.touch('touchStart', from);
     await this.moveFingers(from, to);
+    await this.page.waitForTimeout(STOP_MS);
     await this.touch('touchEnd');
   }
 

@@ -2,13 +2,13 @@ import { PixelRatio, type View } from 'react-native';
 
 import { scaleViewport } from '@/export/export-viewport';
 import { assertExactPng } from '@/export/png-check';
-import { copyFile, withReader } from '@/media/copy-file';
-import type { PixelSize } from '@/media/media-type';
+import { copyFile } from '@/media/copy-file';
+import { withReader } from '@/media/file-io';
+import { type Size, type Viewport } from '@/setup/stage-geometry';
 import type { ExternalFile } from '@/services/file-storage';
 import type { VideoFrame } from '@/services/media-decoder';
 import { createId } from '@/setup/id';
 import type { Setup, VideoOverlay } from '@/setup/schema';
-import type { Viewport } from '@/setup/stage-geometry';
 import type { CaptureJob } from '@/stores/export';
 
 import type { AppInstance } from './app-instance';
@@ -23,7 +23,7 @@ export class VideoFrameError extends Error {}
 
 export interface CaptureRequest {
   setup: Setup;
-  pixelSize: PixelSize;
+  pixelSize: Size;
   /** Keeps markers and text inside this display's safe area. */
   hasSafeArea?: boolean;
   /** The FileStorage path of the PNG. Nothing is left there on failure. */

@@ -5,7 +5,7 @@ import { launchApp } from '../../test/support/launch-app';
 import {
   createSampleOptions,
   createServicesWithPresets,
-  importAs,
+  importNamedPreset,
   listPresetNames,
   listStoredPaths,
   relaunchApp,
@@ -40,9 +40,9 @@ it.each(['tmp/a/export.png', 'media/orphan.png', 'presets/a/1/media/b.png'])(
 
 it('removes the files of an overwritten revision', async () => {
   const { app, services } = await launchApp();
-  const { id } = await importAs(app, 'Kitchen');
+  const { id } = await importNamedPreset(app, 'Kitchen');
 
-  await importAs(app, 'Kitchen');
+  await importNamedPreset(app, 'Kitchen');
   await waitUntilStored(app);
 
   expect(await services.fileStorage.listDirectory(`presets/${id}`)).toEqual([

@@ -68,7 +68,7 @@ async function refreshPresetIndex(app: AppInstance): Promise<string[]> {
  * Runs in the file queue, so no new file can come into use meanwhile. The
  * references are listed before the flush, so they cover what it stores.
  */
-async function collectFiles(app: AppInstance): Promise<void> {
+async function deleteUnreferencedPaths(app: AppInstance): Promise<void> {
   const { persistence, services } = app;
   const unreadableDirectories = await refreshPresetIndex(app);
   const referencedPaths = listReferencedPaths(app);
@@ -95,7 +95,7 @@ async function collectFiles(app: AppInstance): Promise<void> {
  * the next run takes what this one left. Do not await it inside a file task.
  */
 export function removeUnreferencedFiles(app: AppInstance): Promise<void> {
-  return app.fileQueue.run(() => collectFiles(app).catch(() => {}));
+  return app.fileQueue.run(() => deleteUnreferencedPaths(app).catch(() => {}));
 }
 
 /** Empties tmp/, rebuilds a lost or stale preset index and collects files. */

@@ -9,7 +9,7 @@ import {
   createServicesWithPresets,
   listPresetNames,
   listStoredPaths,
-  saveAs,
+  saveNamedPreset,
   waitUntilStored,
 } from '../../test/support/presets';
 import { findPresetByName } from './preset-index';
@@ -18,7 +18,7 @@ import { deletePreset, renamePreset } from './edit-preset';
 describe('renamePreset', () => {
   it('keeps the media', async () => {
     const { app, services } = await launchApp(createSampleOptions());
-    const { id } = await saveAs(app, 'Kitchen');
+    const { id } = await saveNamedPreset(app, 'Kitchen');
 
     await renamePreset(app, id, 'Hall');
     await waitUntilStored(app);
@@ -31,7 +31,7 @@ describe('renamePreset', () => {
 
   it('accepts another spelling of the same name', async () => {
     const { app } = await launchApp();
-    const { id } = await saveAs(app, 'kitchen');
+    const { id } = await saveNamedPreset(app, 'kitchen');
 
     await renamePreset(app, id, 'Kitchen');
 
@@ -42,7 +42,7 @@ describe('renamePreset', () => {
     const { app } = await launchApp({
       services: await createServicesWithPresets(1),
     });
-    const { id } = await saveAs(app, 'Kitchen');
+    const { id } = await saveNamedPreset(app, 'Kitchen');
 
     expect(await renamePreset(app, id, 'scene 1')).toEqual({
       status: 'name_taken',
@@ -53,7 +53,7 @@ describe('renamePreset', () => {
 describe('deletePreset', () => {
   it('frees all files of the preset', async () => {
     const { app, services } = await launchApp(createSampleOptions());
-    const { id } = await saveAs(app, 'Kitchen');
+    const { id } = await saveNamedPreset(app, 'Kitchen');
 
     await deletePreset(app, id);
     await waitUntilStored(app);

@@ -1,6 +1,6 @@
 import { getOrientation, LANDSCAPE_SIZES } from '@/export/export-size';
-import { StorageFullError } from '@/media/copy-file';
-import type { PixelSize } from '@/media/media-type';
+import { StorageFullError } from '@/media/errors';
+import type { Size } from '@/setup/stage-geometry';
 import { OutOfMemoryError } from '@/services/view-capture';
 
 import type { AppInstance } from './app-instance';
@@ -12,7 +12,7 @@ type FailureKey = 'storageFull' | 'videoFrame' | 'unknown';
 function findSmallerResolution({
   width,
   height,
-}: PixelSize): '4k' | 'hd' | undefined {
+}: Size): '4k' | 'hd' | undefined {
   return (['4k', 'hd'] as const).find(resolution => {
     const size = LANDSCAPE_SIZES[resolution];
     return size.width * size.height < width * height;
@@ -34,7 +34,7 @@ async function showFailureDialog(
 /** Offers the next smaller standard size. */
 export async function reportTooLarge(
   app: AppInstance,
-  pixelSize: PixelSize,
+  pixelSize: Size,
   cause: 'outOfMemory' | 'interrupted',
 ): Promise<void> {
   const { t } = app.i18n;
@@ -72,7 +72,7 @@ function getFailureKey(error: unknown): FailureKey {
 export function reportExportFailure(
   app: AppInstance,
   error: unknown,
-  pixelSize: PixelSize,
+  pixelSize: Size,
 ): Promise<void> {
   return error instanceof OutOfMemoryError
     ? reportTooLarge(app, pixelSize, 'outOfMemory')

@@ -1,7 +1,7 @@
 import { orientSize, type ExportOrientation } from '@/export/export-size';
 import { formatFileTimestamp } from '@/export/file-timestamp';
 import { joinPath, TEMPORARY_DIRECTORY } from '@/media/directories';
-import type { PixelSize } from '@/media/media-type';
+import type { Size } from '@/setup/stage-geometry';
 
 import type { AppInstance } from './app-instance';
 import { captureStage } from './capture';
@@ -13,7 +13,7 @@ import { showToast } from './toasts';
 const EXPORT_DIRECTORY = joinPath(TEMPORARY_DIRECTORY, 'export');
 
 export interface ExportFormat {
-  pixelSize: PixelSize;
+  pixelSize: Size;
   hasSafeArea: boolean;
 }
 
@@ -30,7 +30,7 @@ export function setExportOrientation(
 
 export function setCustomExportEdge(
   app: AppInstance,
-  edge: keyof PixelSize,
+  edge: keyof Size,
   length: number,
 ): void {
   app.stores.exportOptions.setState(({ customSize }) => ({
@@ -41,7 +41,7 @@ export function setCustomExportEdge(
 /** iOS kills an app that runs out of memory, so this is stored at once. */
 async function storeRunningExport(
   app: AppInstance,
-  pixelSize: PixelSize | null,
+  pixelSize: Size | null,
 ): Promise<void> {
   app.stores.runningExport.setState({ pixelSize });
   await app.persistence.flush();

@@ -8,10 +8,10 @@ import {
 import { launchApp } from '../../test/support/launch-app';
 import {
   createSampleOptions,
-  importAs,
+  importNamedPreset,
   listStoredPaths,
   relaunchApp,
-  saveAs,
+  saveNamedPreset,
   waitUntilStored,
 } from '../../test/support/presets';
 import { runCue } from './cue';
@@ -21,7 +21,7 @@ import { deletePreset } from './edit-preset';
 
 async function launchWithPreset() {
   const launched = await launchApp();
-  const preset = await importAs(launched.app, 'Kitchen');
+  const preset = await importNamedPreset(launched.app, 'Kitchen');
   await waitUntilStored(launched.app);
   return { ...launched, preset };
 }
@@ -96,7 +96,7 @@ describe('loadPreset', () => {
     app.stores.setup.setState({
       video: { ...SAMPLE_SETUP.video, playing: true },
     });
-    const { id } = await saveAs(app, 'Kitchen');
+    const { id } = await saveNamedPreset(app, 'Kitchen');
 
     await loadPreset(app, id);
 
@@ -105,7 +105,7 @@ describe('loadPreset', () => {
 
   it.each([
     ['deleted', (app, preset) => deletePreset(app, preset.id)],
-    ['overwritten', (app, preset) => importAs(app, preset.name)],
+    ['overwritten', (app, preset) => importNamedPreset(app, preset.name)],
   ])('keeps the live media when the preset is %s', async (_, changePreset) => {
     const launched = await launchWithPreset();
     await loadPreset(launched.app, launched.preset.id);
@@ -120,7 +120,10 @@ describe('loadPreset', () => {
 
 describe('the previous setup', () => {
   it.each([
-    ['a load', async app => loadPreset(app, (await importAs(app, 'Other')).id)],
+    [
+      'a load',
+      async app => loadPreset(app, (await importNamedPreset(app, 'Other')).id),
+    ],
     ['Reset', async app => resetToDefaults(app)],
   ])(
     'restores work replaced by %s, after a relaunch',
@@ -168,7 +171,7 @@ describe('the previous setup', () => {
 
   it('does not keep a setup that was saved before a relaunch', async () => {
     const launched = await launchApp(createSampleOptions());
-    await saveAs(launched.app, 'Kitchen');
+    await saveNamedPreset(launched.app, 'Kitchen');
     const { app } = await relaunchApp(launched);
 
     resetToDefaults(app);
@@ -178,10 +181,13 @@ describe('the previous setup', () => {
 
   it.each([
     ['deleted', (app, preset) => deletePreset(app, preset.id)],
-    ['overwritten by an import', (app, preset) => importAs(app, preset.name)],
+    [
+      'overwritten by an import',
+      (app, preset) => importNamedPreset(app, preset.name),
+    ],
   ])('keeps a setup whose preset was %s', async (_, changePreset) => {
     const { app } = await launchApp({ setup: { brightness: 33 } });
-    await changePreset(app, await saveAs(app, 'Kitchen'));
+    await changePreset(app, await saveNamedPreset(app, 'Kitchen'));
 
     resetToDefaults(app);
 

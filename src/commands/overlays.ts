@@ -1,6 +1,7 @@
 import { importOverlayFile } from '@/media/import-media';
 import { createOverlay } from '@/media/placement';
 import type { PickSource } from '@/services/media-picker';
+import { sortTopFirst } from '@/setup/media-files';
 import type { Overlay } from '@/setup/schema';
 import type { Size } from '@/setup/stage-geometry';
 
@@ -20,11 +21,6 @@ function updateOverlay(
   }));
 }
 
-/** The reverse of the drawing order. */
-export function sortTopFirst(overlays: Overlay[]): Overlay[] {
-  return [...overlays].sort((a, b) => a.z - b.z).reverse();
-}
-
 export function selectOverlay(
   app: AppInstance,
   selectedOverlayId: string | null,
@@ -40,7 +36,7 @@ export function addOverlays(
 ): Promise<ImportOutcome> {
   const { setup } = app.stores;
   return pickAndImport(app, {
-    request: { source, content: 'png', allowsMultiple: true },
+    request: { source, content: 'image', allowsMultiple: true },
     tab: 'overlays',
     importFile: importOverlayFile,
     applyMedia: file => {
@@ -59,7 +55,7 @@ export function replaceOverlayFile(
   overlayId: string,
 ): Promise<ImportOutcome> {
   return pickAndImport(app, {
-    request: { source, content: 'png' },
+    request: { source, content: 'image' },
     tab: 'overlays',
     importFile: importOverlayFile,
     applyMedia: file => updateOverlay(app, overlayId, file),

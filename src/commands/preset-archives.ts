@@ -1,5 +1,5 @@
 /** The archive modules load on first use, to keep zip.js out of the launch. */
-import { withReader } from '@/media/copy-file';
+import { withReader } from '@/media/file-io';
 import { joinPath, TEMPORARY_DIRECTORY } from '@/media/directories';
 import { getArchiveFileName } from '@/presets/names';
 import type { ExternalFile } from '@/services/file-storage';

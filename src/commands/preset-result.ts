@@ -1,4 +1,4 @@
-import { CancelledError, StorageFullError } from '@/media/copy-file';
+import { CancelledError, StorageFullError } from '@/media/errors';
 import {
   MissingMediaError,
   NewerPresetVersionError,
@@ -26,7 +26,7 @@ export type PresetResult = { status: 'ok'; preset: Preset } | PresetFailure;
 
 export function getPresetFailure(error: unknown): PresetFailure {
   if (error instanceof StorageFullError) {
-    const shortfallByteCount = error.requiredByteCount - error.freeByteCount;
+    const { shortfallByteCount } = error;
     return { status: 'storage_full', shortfallByteCount };
   }
   if (error instanceof MissingMediaError) {

@@ -6,7 +6,7 @@ import type { AppInstance } from './app-instance';
 import { listReferencedPaths, removeUnreferencedFiles } from './cleanup';
 import { findMatchingPreset } from './preset-index';
 
-export function withPausedVideo(setup: Setup): Setup {
+export function getPausedSetup(setup: Setup): Setup {
   return { ...setup, video: setup.video && { ...setup.video, playing: false } };
 }
 
@@ -36,7 +36,7 @@ export function replaceSetup(
   if (keepsReplacedSetup) {
     stores.previousSetup.setState({ setup: replacedSetup });
   }
-  stores.setup.setState(withPausedVideo(setup), true);
+  stores.setup.setState(getPausedSetup(setup), true);
   if (stores.previousSetup.getState().setup === setup) {
     stores.previousSetup.setState({ setup: null });
   }

@@ -8,7 +8,7 @@ import {
   createSampleOptions,
   createServicesWithPresets,
   listStoredPaths,
-  saveAs,
+  saveNamedPreset,
 } from '../../test/support/presets';
 import { findPresetByName, listPresets } from './preset-index';
 import { savePreset } from './save-preset';
@@ -17,7 +17,7 @@ describe('savePreset', () => {
   it('copies all media, so the preset outlives its sources', async () => {
     const { app, services } = await launchApp(createSampleOptions());
 
-    const { setup } = await saveAs(app, 'Kitchen');
+    const { setup } = await saveNamedPreset(app, 'Kitchen');
     await services.fileStorage.removePath('media');
 
     expect(inlineMedia(setup, services.fileStorage)).toEqual(
@@ -37,7 +37,7 @@ describe('savePreset', () => {
   it('never uses the name as a path', async () => {
     const { app, services } = await launchApp();
 
-    await saveAs(app, '../media/x');
+    await saveNamedPreset(app, '../media/x');
 
     expect(listStoredPaths(services)).toEqual([
       expect.stringMatching(/^presets\/[0-9a-z]{12}\/1\/preset\.json$/),
@@ -78,7 +78,7 @@ describe('savePreset', () => {
     });
     app.stores.setup.setState({ brightness: 77 });
 
-    await saveAs(app, 'Scene 3');
+    await saveNamedPreset(app, 'Scene 3');
 
     expect(findPresetByName(app, 'scene 3')?.setup.brightness).toBe(77);
   });
@@ -86,9 +86,9 @@ describe('savePreset', () => {
   it('lists the most recently saved preset first', async () => {
     const { app } = await launchApp();
     jest.useFakeTimers({ now: Date.UTC(2027, 0, 1) });
-    await saveAs(app, 'Older');
+    await saveNamedPreset(app, 'Older');
     jest.setSystemTime(Date.UTC(2027, 0, 2));
-    await saveAs(app, 'Newer');
+    await saveNamedPreset(app, 'Newer');
     jest.useRealTimers();
 
     expect(listPresets(app).map(({ name }) => name)).toEqual([

@@ -1,4 +1,4 @@
-import { throwIfCancelled } from '@/media/copy-file';
+import { throwIfCancelled } from '@/media/errors';
 import { joinPath } from '@/media/directories';
 import { THUMBNAIL_FILE_NAME } from '@/presets/schema';
 import { isSameConfiguration } from '@/presets/setup-comparison';
@@ -16,7 +16,7 @@ import {
 } from './commit-preset';
 import { runFileTask, type FileTaskControls } from './file-task';
 import type { PresetResult } from './preset-result';
-import { withPausedVideo } from './replace-setup';
+import { getPausedSetup } from './replace-setup';
 
 const THUMBNAIL_SIZE = { width: 180, height: 320 };
 
@@ -60,7 +60,7 @@ export async function savePreset(
   target: PresetTarget,
 ): Promise<PresetResult> {
   const { stores, i18n } = app;
-  const setup = withPausedVideo(stores.setup.getState());
+  const setup = getPausedSetup(stores.setup.getState());
   const title = i18n.t('presets.saving', { name: target.name.trim() });
   const result = await withStagingDirectory(app, directory =>
     runFileTask(app, { tab: 'presets', title }, async controls => {

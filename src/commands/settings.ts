@@ -1,3 +1,4 @@
+import { DEFAULT_EXPORT_OPTIONS } from '@/export/export-size';
 import { DEFAULT_SETUP } from '@/setup/defaults';
 import { hasMenuGesture, type GestureConfig } from '@/setup/schema';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/stores/preferences';
@@ -29,6 +30,7 @@ export function resetToDefaults(app: AppInstance): void {
   const { appearance, orientation, isBrightnessHeld, heldBrightness } =
     DEFAULT_PREFERENCES;
   replaceSetup(app, DEFAULT_SETUP);
+  app.stores.exportOptions.setState(DEFAULT_EXPORT_OPTIONS);
   updatePreferences(app, {
     appearance,
     orientation,

@@ -24,7 +24,7 @@ function showWarning(app: AppInstance, key: WarningKey): void {
   showToast(app, { tone: 'warning', text: app.i18n.t(`takes.${key}`) });
 }
 
-export function isRecordingTake(app: AppInstance): boolean {
+function isRecordingTake(app: AppInstance): boolean {
   return app.stores.takes.getState().recording !== null;
 }
 

@@ -1,10 +1,10 @@
 import { MAX_MARKER_COUNT } from '@/setup/limits';
-import type { ToastMessage } from '@/stores/ui';
+import type { ToastContent } from '@/stores/ui';
 
 import type { AppInstance } from './app-instance';
 
 /** With the Menu closed, a warning waits for it and a success is dropped. */
-export function showToast(app: AppInstance, toast: ToastMessage): void {
+export function showToast(app: AppInstance, toast: ToastContent): void {
   const { ui } = app.stores;
   const { isMenuOpen, deferredToasts } = ui.getState();
   if (isMenuOpen) {

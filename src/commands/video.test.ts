@@ -5,7 +5,7 @@ import { launchApp } from '../../test/support/launch-app';
 import { createServicesWithMedia } from '../../test/support/media';
 import { replaceSetup } from './replace-setup';
 import {
-  changeVideoSettings,
+  updateVideo,
   getVideoPositionMs,
   pauseVideo,
   playVideo,
@@ -117,7 +117,7 @@ test('plays from 0 after the end', async () => {
 test('changes loop, mute and size without disturbing playback', async () => {
   const { app, player } = await launchAndPlay(1200);
 
-  changeVideoSettings(app, { loop: true, muted: false, sizePct: 80 });
+  updateVideo(app, { loop: true, muted: false, sizePct: 80 });
 
   expect(player).toMatchObject({
     isPlaying: true,

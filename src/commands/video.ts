@@ -10,9 +10,10 @@ import type { AppInstance } from './app-instance';
 
 export type VideoResult = 'ok' | 'no_video';
 
-type VideoSettings = Pick<VideoOverlay, 'loop' | 'muted' | 'sizePct'>;
-
-function updateVideo(app: AppInstance, changes: Partial<VideoOverlay>): void {
+export function updateVideo(
+  app: AppInstance,
+  changes: Partial<VideoOverlay>,
+): void {
   app.stores.setup.setState(({ video }) => ({
     video: video && { ...video, ...changes },
   }));
@@ -94,13 +95,6 @@ export function pauseVideo(app: AppInstance): VideoResult {
 export function toggleVideo(app: AppInstance): VideoResult {
   const { video } = app.stores.setup.getState();
   return video?.playing ? pauseVideo(app) : playVideo(app);
-}
-
-export function changeVideoSettings(
-  app: AppInstance,
-  settings: Partial<VideoSettings>,
-): void {
-  updateVideo(app, settings);
 }
 
 export function handlePlaybackEvent(

@@ -1,4 +1,4 @@
-import { readTextFile } from '@/media/copy-file';
+import { readTextFile } from '@/media/file-io';
 
 import { MemoryFileStorage } from '../../test/fakes/memory-file-storage';
 import { createBufferedTextWriter } from './buffered-text-writer';

@@ -1,7 +1,7 @@
 import type { FileWriter } from '@/services/file-storage';
 
 /** Bounds both the buffer and what a killed process loses. */
-export const FLUSH_DELAY_MS = 250;
+const FLUSH_DELAY_MS = 250;
 
 export interface BufferedTextWriter {
   /** Synchronous, and usable before the file has opened. */

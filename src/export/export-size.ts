@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { PixelSize } from '@/media/media-type';
+import type { Size } from '@/setup/stage-geometry';
 import type { NumberRange } from '@/setup/limits';
 import { createRangeSchema } from '@/setup/schema';
 
@@ -16,7 +16,7 @@ export const LANDSCAPE_SIZES = {
 
 const edgeSchema = createRangeSchema(EXPORT_EDGE_RANGE).int();
 
-export const exportSizeSchema = z.object({
+const exportSizeSchema = z.object({
   width: edgeSchema,
   height: edgeSchema,
 });
@@ -29,7 +29,6 @@ export const exportOptionsSchema = z.object({
 });
 
 export type ExportOptions = z.infer<typeof exportOptionsSchema>;
-export type Resolution = ExportOptions['resolution'];
 export type ExportOrientation = ExportOptions['orientation'];
 
 export const DEFAULT_EXPORT_OPTIONS: ExportOptions = {
@@ -39,9 +38,9 @@ export const DEFAULT_EXPORT_OPTIONS: ExportOptions = {
 };
 
 export function orientSize(
-  { width, height }: PixelSize,
+  { width, height }: Size,
   orientation: ExportOrientation,
-): PixelSize {
+): Size {
   const longEdge = Math.max(width, height);
   const shortEdge = Math.min(width, height);
   return orientation === 'landscape'
@@ -50,14 +49,14 @@ export function orientSize(
 }
 
 /** A square counts as landscape. */
-export function getOrientation(size: PixelSize): ExportOrientation {
+export function getOrientation(size: Size): ExportOrientation {
   return size.width >= size.height ? 'landscape' : 'portrait';
 }
 
 export function getExportSize(
   { resolution, orientation, customSize }: ExportOptions,
-  screenPixelSize: PixelSize,
-): PixelSize {
+  screenPixelSize: Size,
+): Size {
   switch (resolution) {
     case 'screen':
       return screenPixelSize;

@@ -1,4 +1,3 @@
-import type { PixelSize } from '@/media/media-type';
 import {
   getShortEdge,
   NO_INSETS,
@@ -6,7 +5,7 @@ import {
   type Viewport,
 } from '@/setup/stage-geometry';
 
-export function getPixelSize(size: Size, pixelRatio: number): PixelSize {
+export function getPixelSize(size: Size, pixelRatio: number): Size {
   return {
     width: Math.round(size.width * pixelRatio),
     height: Math.round(size.height * pixelRatio),

@@ -2,8 +2,8 @@ import {
   decodeLatin1,
   getPngSize,
   HEADER_BYTE_COUNT,
-  type PixelSize,
 } from '@/media/media-type';
+import { type Size } from '@/setup/stage-geometry';
 import type { FileReader } from '@/services/file-storage';
 
 const BIT_DEPTH_OFFSET = 24;
@@ -14,7 +14,7 @@ const TRAILER = 'IEND\xae\x42\x60\x82';
 /** Rejects unless `reader` holds a complete 8-bit PNG of `expectedSize`. */
 export async function assertExactPng(
   reader: FileReader,
-  expectedSize: PixelSize,
+  expectedSize: Size,
 ): Promise<void> {
   const header = await reader.read(0, HEADER_BYTE_COUNT);
   const size = getPngSize(header);

@@ -1,4 +1,4 @@
-import { writeTextFile } from '@/media/copy-file';
+import { writeTextFile } from '@/media/file-io';
 
 import { MemoryFileStorage } from '../../test/fakes/memory-file-storage';
 import { createTakePath, listTakes, removeOldTakes } from './take-files';

@@ -1,5 +1,5 @@
 /** The takes directory is its own index: a file's name and last row describe it. */
-import { withReader } from '@/media/copy-file';
+import { withReader } from '@/media/file-io';
 import { joinPath, TAKES_DIRECTORY } from '@/media/directories';
 import { decodeLatin1 } from '@/media/media-type';
 import type { FileStorage } from '@/services/file-storage';

@@ -1,4 +1,4 @@
-import type { PixelSize } from '@/media/media-type';
+import type { Size } from '@/setup/stage-geometry';
 
 /** Lengths are in points, from the Stage's top left corner. */
 export type TouchSample = { scrollX: number; scrollY: number } & (
@@ -12,7 +12,7 @@ export type TouchSample = { scrollX: number; scrollY: number } & (
 );
 
 export interface Screen {
-  pixelSize: PixelSize;
+  pixelSize: Size;
   pixelRatio: number;
 }
 

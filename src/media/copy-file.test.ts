@@ -2,13 +2,9 @@ import {
   createBytesReader,
   MemoryFileStorage,
 } from '../../test/fakes/memory-file-storage';
-import {
-  copyFile,
-  readTextFile,
-  StorageFullError,
-  TruncatedFileError,
-  writeTextFile,
-} from './copy-file';
+import { copyFile } from './copy-file';
+import { readTextFile, writeTextFile } from './file-io';
+import { StorageFullError, TruncatedFileError } from './errors';
 
 const MIB = 2 ** 20;
 const SOURCE = new Uint8Array(Buffer.alloc(2.5 * MIB, 'abcdefg'));

@@ -1,62 +1,16 @@
 import type { FileReader, FileStorage } from '@/services/file-storage';
 
+import { throwIfCancelled, TruncatedFileError } from './errors';
+import { assertFreeSpace } from './free-space';
+
 export const CHUNK_BYTE_COUNT = 2 ** 20;
 
-/** Left free, so that a copy never stops the settings from being saved. */
-const RESERVED_BYTE_COUNT = 16 * 2 ** 20;
-
 const TIME_SLICE_MS = 16;
-
-export class CancelledError extends Error {
-  constructor() {
-    super('operation was cancelled through its AbortSignal');
-  }
-}
-
-export class StorageFullError extends Error {
-  constructor(
-    readonly requiredByteCount: number,
-    readonly freeByteCount: number,
-  ) {
-    super(`required ${requiredByteCount} bytes, ${freeByteCount} are free`);
-  }
-}
-
-export class TruncatedFileError extends Error {
-  constructor(expectedByteCount: number, actualByteCount: number | null) {
-    super(`expected ${expectedByteCount} bytes, received ${actualByteCount}`);
-  }
-}
 
 export interface CopyOptions {
   signal?: AbortSignal;
   /** Called after each chunk with the total copied from this file so far. */
   onProgress?: (copiedByteCount: number) => void;
-}
-
-/** React Native's AbortSignal has no `throwIfAborted`. */
-export function throwIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) {
-    throw new CancelledError();
-  }
-}
-
-export function assertByteCountFits(
-  byteCount: number,
-  freeByteCount: number,
-): void {
-  const requiredByteCount = byteCount + RESERVED_BYTE_COUNT;
-  if (freeByteCount < requiredByteCount) {
-    throw new StorageFullError(requiredByteCount, freeByteCount);
-  }
-}
-
-/** Rejects with StorageFullError unless `byteCount` more bytes fit. */
-export async function assertFreeSpace(
-  storage: FileStorage,
-  byteCount: number,
-): Promise<void> {
-  assertByteCountFits(byteCount, await storage.getFreeByteCount());
 }
 
 /**
@@ -141,50 +95,4 @@ export async function copyFile(
     },
     options,
   );
-}
-
-/** Runs `consumeReader` on the reader being opened, then closes it. */
-export async function withReader<Result>(
-  pendingReader: Promise<FileReader>,
-  consumeReader: (reader: FileReader) => Promise<Result>,
-): Promise<Result> {
-  const reader = await pendingReader;
-  try {
-    return await consumeReader(reader);
-  } finally {
-    await reader.close();
-  }
-}
-
-/** For small files only: the whole content is held in memory. */
-export function readBytesFile(
-  storage: FileStorage,
-  path: string,
-): Promise<Uint8Array> {
-  return withReader(storage.openReader(path), reader =>
-    reader.read(0, reader.byteCount),
-  );
-}
-
-export function writeBytesFile(
-  storage: FileStorage,
-  path: string,
-  bytes: Uint8Array,
-): Promise<void> {
-  return writeFileInChunks(storage, path, writeChunk => writeChunk(bytes));
-}
-
-export async function readTextFile(
-  storage: FileStorage,
-  path: string,
-): Promise<string> {
-  return new TextDecoder().decode(await readBytesFile(storage, path));
-}
-
-export function writeTextFile(
-  storage: FileStorage,
-  path: string,
-  text: string,
-): Promise<void> {
-  return writeBytesFile(storage, path, new TextEncoder().encode(text));
 }

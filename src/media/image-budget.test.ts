@@ -1,4 +1,4 @@
-import { getPixelShare, getViewScale } from './image-budget';
+import { getPixelBudgetRatio, getViewScale } from './image-budget';
 
 function createImage(fileEdge: number, drawnEdge: number) {
   return {
@@ -22,7 +22,9 @@ test('limits one bitmap to 24 megapixels', () => {
 });
 
 test('keeps every pixel of 100 small overlays', () => {
-  expect(getPixelShare(Array(100).fill(createImage(4000, 100)), 3)).toBe(1);
+  expect(getPixelBudgetRatio(Array(100).fill(createImage(4000, 100)), 3)).toBe(
+    1,
+  );
 });
 
 test('shares 48 megapixels among 100 large overlays', () => {
@@ -30,7 +32,7 @@ test('shares 48 megapixels among 100 large overlays', () => {
 
   const viewScale = getViewScale(
     image,
-    getPixelShare(Array(100).fill(image), 3),
+    getPixelBudgetRatio(Array(100).fill(image), 3),
     3,
   );
 

@@ -28,7 +28,7 @@ function getBitmapPixelCount(
 }
 
 /** The share of its pixels, 0-1, that each of `images` may keep. */
-export function getPixelShare(
+export function getPixelBudgetRatio(
   images: DrawnImage[],
   pixelRatio: number,
 ): number {
@@ -42,12 +42,12 @@ export function getPixelShare(
 /** The view's size as a multiple of the drawn size: 1 within the budgets. */
 export function getViewScale(
   image: DrawnImage,
-  pixelShare: number,
+  pixelBudgetRatio: number,
   pixelRatio: number,
 ): number {
   const pixelCount = getBitmapPixelCount(image, pixelRatio);
   const allowedPixelCount = Math.min(
-    pixelCount * pixelShare,
+    pixelCount * pixelBudgetRatio,
     MAX_BITMAP_PIXEL_COUNT,
   );
   return allowedPixelCount < pixelCount

@@ -6,14 +6,14 @@ import type {
 import type { MediaDecoder } from '@/services/media-decoder';
 import type { MediaFile, VideoOverlay } from '@/setup/schema';
 
+import { copyFile } from './copy-file';
+import { withReader } from './file-io';
 import {
   CancelledError,
-  copyFile,
   StorageFullError,
   throwIfCancelled,
   TruncatedFileError,
-  withReader,
-} from './copy-file';
+} from './errors';
 import {
   createMediaPath,
   createTemporaryDirectoryPath,
@@ -28,8 +28,8 @@ import {
   MAX_IMAGE_PIXEL_COUNT,
   VIDEO_TYPES,
   type MediaType,
-  type PixelSize,
 } from './media-type';
+import { type Size } from '@/setup/stage-geometry';
 
 type RefusalReason =
   | 'empty'
@@ -83,7 +83,7 @@ function refuseFile(reason: RefusalReason): never {
   throw new RefusalError(reason);
 }
 
-function assertPixelCount(size: PixelSize | null): void {
+function assertPixelCount(size: Size | null): void {
   if (size && size.width * size.height > MAX_IMAGE_PIXEL_COUNT) {
     refuseFile('too_many_pixels');
   }
@@ -92,7 +92,7 @@ function assertPixelCount(size: PixelSize | null): void {
 async function inspectImage(
   decoder: MediaDecoder,
   { uri }: CopiedFile<MediaType>,
-): Promise<PixelSize> {
+): Promise<Size> {
   const { width, height } = await decoder
     .getImageSize(uri)
     .catch(() => refuseFile('unsupported_image'));
@@ -122,7 +122,7 @@ async function validateSource<Type extends MediaType>(
 
 function getImportFailure(error: unknown): ImportFailure {
   if (error instanceof StorageFullError) {
-    const shortfallByteCount = error.requiredByteCount - error.freeByteCount;
+    const { shortfallByteCount } = error;
     return { reason: 'storage_full', shortfallByteCount };
   }
   if (error instanceof TruncatedFileError) {
@@ -137,7 +137,7 @@ function getImportFailure(error: unknown): ImportFailure {
  * The one path by which media enters the app. The copy stays under `tmp/` until
  * it has decoded, so a failure or a kill leaves nothing in `media/`.
  */
-async function importFile<Type extends MediaType, Details extends PixelSize>(
+async function importFile<Type extends MediaType, Details extends Size>(
   { fileStorage, mediaDecoder, signal, onProgress }: ImportContext,
   file: ExternalFile,
   rules: ImportRules<Type, Details>,

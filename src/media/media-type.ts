@@ -1,3 +1,5 @@
+import type { Size } from '@/setup/stage-geometry';
+
 export const IMAGE_TYPES = [
   'png',
   'jpg',
@@ -14,11 +16,6 @@ export type ImageType = (typeof IMAGE_TYPES)[number];
 export type VideoType = (typeof VIDEO_TYPES)[number];
 /** Also the extension that a stored file gets. */
 export type MediaType = ImageType | VideoType;
-
-export interface PixelSize {
-  width: number;
-  height: number;
-}
 
 /** Enough of a file's start for `detectMediaType` and `getPngSize`. */
 export const HEADER_BYTE_COUNT = 32;
@@ -62,7 +59,7 @@ export function isVideoType(type: MediaType | null): type is VideoType {
 }
 
 /** Returns null unless `header` starts with a PNG signature and IHDR chunk. */
-export function getPngSize(header: Uint8Array): PixelSize | null {
+export function getPngSize(header: Uint8Array): Size | null {
   if (
     header.length < 24 ||
     detectMediaType(header) !== 'png' ||

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { TruncatedFileError, withReader } from '@/media/copy-file';
+import { withReader } from '@/media/file-io';
+import { TruncatedFileError } from '@/media/errors';
 import type { ExternalFile } from '@/services/file-storage';
 
 import { createExternalFile } from './external-file';

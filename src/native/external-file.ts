@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 
-import { assertByteCountFits, TruncatedFileError } from '@/media/copy-file';
+import { assertByteCountFits } from '@/media/free-space';
+import { TruncatedFileError } from '@/media/errors';
 import type { ExternalFile, FileReader } from '@/services/file-storage';
 import { createId } from '@/setup/id';
 

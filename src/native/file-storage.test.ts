@@ -1,7 +1,7 @@
 /** These run the library's JavaScript over the in-memory native module it ships. */
 import { File, Paths } from 'expo-file-system';
 
-import { readTextFile, writeTextFile } from '@/media/copy-file';
+import { readTextFile, writeTextFile } from '@/media/file-io';
 import type { FileStorage } from '@/services/file-storage';
 
 import { createNativeFileStorage, getStorageRoot } from './file-storage';

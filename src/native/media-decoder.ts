@@ -7,11 +7,8 @@ import {
 } from 'expo-video';
 import { Dimensions, Image as ReactNativeImage } from 'react-native';
 
-import type {
-  DecodedSize,
-  MediaDecoder,
-  VideoInfo,
-} from '@/services/media-decoder';
+import type { MediaDecoder, VideoInfo } from '@/services/media-decoder';
+import type { Size } from '@/setup/stage-geometry';
 
 const VIDEO_LOAD_TIMEOUT_MS = 20_000;
 const TEST_DECODE_EDGE = 64;
@@ -25,7 +22,7 @@ function decodeImage(uri: string, maxEdge: number): Promise<ImageRef> {
 }
 
 /** React Native reads the size from the header; expo-image would decode it all. */
-async function getImageSize(uri: string): Promise<DecodedSize> {
+async function getImageSize(uri: string): Promise<Size> {
   const size = await ReactNativeImage.getSize(uri);
   (await decodeImage(uri, TEST_DECODE_EDGE)).release();
   return size;

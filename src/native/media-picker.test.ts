@@ -35,7 +35,7 @@ beforeEach(() => {
 test.each(['library', 'files'] as const)(
   'reports a dismissed %s picker as cancelled',
   async source => {
-    expect(await pickFiles({ source, content: 'png' })).toEqual({
+    expect(await pickFiles({ source, content: 'image' })).toEqual({
       status: 'cancelled',
     });
   },
@@ -53,7 +53,7 @@ test('asks the library for original bytes, from iCloud if need be', async () => 
 });
 
 test('offers files of any extension and has the picker copy none', async () => {
-  await pickFiles({ source: 'files', content: 'png', allowsMultiple: true });
+  await pickFiles({ source: 'files', content: 'image', allowsMultiple: true });
 
   expect(openFiles).toHaveBeenCalledWith({
     type: '*/*',
@@ -72,7 +72,9 @@ test('names each library file, by its URI when it has no name', async () => {
     ],
   });
 
-  expect(await pickFiles({ source: 'library', content: 'png' })).toMatchObject({
+  expect(
+    await pickFiles({ source: 'library', content: 'image' }),
+  ).toMatchObject({
     files: [{ name: 'IMG_0042.PNG' }, { name: '2.png' }],
   });
 });

@@ -16,22 +16,22 @@ export function startOscListener(app: AppInstance): Unsubscribe {
   const { oscSettings, oscStatus } = app.stores;
   const socketQueue = new TaskQueue();
   const replies = createReplyLimiter();
-  const inbox: { message: OscMessage; senderHost: string }[] = [];
+  const messageQueue: { message: OscMessage; senderHost: string }[] = [];
   let boundPort: number | null = null;
   let isStopped = false;
 
-  function dispatchInbox(): void {
-    for (const { message, senderHost } of inbox.splice(0)) {
+  function dispatchQueuedMessages(): void {
+    for (const { message, senderHost } of messageQueue.splice(0)) {
       dispatchMessage(app, replies, message, senderHost);
     }
   }
 
   /** The messages of one frame run together, so React renders them once. */
   function receiveMessage(message: OscMessage, senderHost: string): void {
-    if (inbox.length === 0) {
-      requestAnimationFrame(dispatchInbox);
+    if (messageQueue.length === 0) {
+      requestAnimationFrame(dispatchQueuedMessages);
     }
-    inbox.push({ message, senderHost });
+    messageQueue.push({ message, senderHost });
   }
 
   function getTargetPort(): number | null {
@@ -51,7 +51,7 @@ export function startOscListener(app: AppInstance): Unsubscribe {
 
   async function closeSocket(): Promise<void> {
     // Frames stop in the background, and a cue must not run on return.
-    dispatchInbox();
+    dispatchQueuedMessages();
     replies.cancel();
     boundPort = null;
     oscStatus.setState({ isListening: false });

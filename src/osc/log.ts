@@ -1,3 +1,5 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 import type { AppInstance } from '@/commands/app-instance';
 import type { OscMessage } from '@/services/osc-transport';
 import type { OscLogEntry, OscReason } from '@/stores/osc';
@@ -7,9 +9,12 @@ const MAX_ARGUMENT_COUNT = 8;
 const MAX_TEXT_LENGTH = 60;
 
 function truncateText(text: string): string {
-  return text.length > MAX_TEXT_LENGTH
-    ? `${text.slice(0, MAX_TEXT_LENGTH)}…`
-    : text;
+  if (text.length <= MAX_TEXT_LENGTH) {
+    return text;
+  }
+  // Slicing first keeps a 64 KB string from being segmented whole.
+  const graphemes = [...splitGraphemes(text.slice(0, MAX_TEXT_LENGTH + 1))];
+  return `${graphemes.slice(0, -1).join('')}…`;
 }
 
 export function logMessage(

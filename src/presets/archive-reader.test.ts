@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { CancelledError, StorageFullError } from '@/media/copy-file';
+import { CancelledError, StorageFullError } from '@/media/errors';
 
 import {
   createBytesReader,

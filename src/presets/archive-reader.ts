@@ -1,6 +1,7 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-import { withReader, writeFileInChunks } from '@/media/copy-file';
+import { writeFileInChunks } from '@/media/copy-file';
+import { withReader } from '@/media/file-io';
 import { createMediaPath, joinPath } from '@/media/directories';
 import { isFileComplete } from '@/media/file-integrity';
 import {
@@ -10,8 +11,8 @@ import {
   isVideoType,
   MAX_IMAGE_PIXEL_COUNT,
   type MediaType,
-  type PixelSize,
 } from '@/media/media-type';
+import { type Size } from '@/setup/stage-geometry';
 import type { FileReader, FileStorage } from '@/services/file-storage';
 
 import { readArchiveEntries, readEntry } from './archive-entries';
@@ -41,7 +42,7 @@ async function readManifest(entry: FileEntry): Promise<PresetManifest> {
   return parseManifest(text);
 }
 
-function isWithinPixelLimit({ width, height }: PixelSize): boolean {
+function isWithinPixelLimit({ width, height }: Size): boolean {
   return width * height <= MAX_IMAGE_PIXEL_COUNT;
 }
 

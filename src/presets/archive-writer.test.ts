@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import JSZip from 'jszip';
 
-import { CancelledError, StorageFullError } from '@/media/copy-file';
+import { CancelledError, StorageFullError } from '@/media/errors';
 
 import {
   createBytesReader,

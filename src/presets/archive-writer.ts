@@ -1,8 +1,6 @@
-import {
-  assertFreeSpace,
-  withReader,
-  writeFileInChunks,
-} from '@/media/copy-file';
+import { writeFileInChunks } from '@/media/copy-file';
+import { withReader } from '@/media/file-io';
+import { assertFreeSpace } from '@/media/free-space';
 import { getBaseName, joinPath, MEDIA_DIRECTORY } from '@/media/directories';
 import type { FileStorage } from '@/services/file-storage';
 

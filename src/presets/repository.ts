@@ -4,7 +4,7 @@
  * the old revision or the new one. Nothing here deletes committed media: the
  * live setup may be using it, and cleanup removes it once nothing does.
  */
-import { readTextFile, writeTextFile } from '@/media/copy-file';
+import { readTextFile, writeTextFile } from '@/media/file-io';
 import {
   getPresetDirectory,
   getRevisionDirectory,

@@ -1,9 +1,6 @@
-import {
-  assertFreeSpace,
-  copyFile,
-  withReader,
-  type CopyOptions,
-} from '@/media/copy-file';
+import { copyFile, type CopyOptions } from '@/media/copy-file';
+import { withReader } from '@/media/file-io';
+import { assertFreeSpace } from '@/media/free-space';
 import { createMediaPath, joinPath } from '@/media/directories';
 import type { FileStorage } from '@/services/file-storage';
 import { listMediaFiles } from '@/setup/media-files';

@@ -1,12 +1,8 @@
 import type { ImageProps } from 'expo-image';
 
-export interface DecodedSize {
-  /** Pixels as displayed, after any rotation in the file's metadata. */
-  width: number;
-  height: number;
-}
+import type { Size } from '@/setup/stage-geometry';
 
-export interface VideoInfo extends DecodedSize {
+export interface VideoInfo extends Size {
   durationMs: number;
   isHdr: boolean;
 }
@@ -18,10 +14,13 @@ export interface VideoFrame {
   release(): void;
 }
 
-/** Every `uri` comes from `FileStorage.getUri`. */
+/**
+ * Every `uri` comes from `FileStorage.getUri`. Sizes are pixels as displayed,
+ * after any rotation in the file's metadata.
+ */
 export interface MediaDecoder {
   /** Rejects when the device cannot decode the image. */
-  getImageSize(uri: string): Promise<DecodedSize>;
+  getImageSize(uri: string): Promise<Size>;
   /** Decodes images ahead of their first display. Never rejects. */
   preloadImages(uris: string[]): Promise<void>;
   /** A bitmap from the latest `preloadImages`, for expo-image's `source`. */

@@ -4,8 +4,8 @@ export type PickSource = 'library' | 'files';
 
 export interface PickRequest {
   source: PickSource;
-  /** Narrows what the picker offers; it guarantees nothing about the bytes. */
-  content: 'image' | 'png' | 'video' | 'any';
+  /** What the photo library offers. The file picker offers every file. */
+  content?: 'image' | 'video';
   allowsMultiple?: boolean;
 }
 

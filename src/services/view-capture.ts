@@ -1,5 +1,7 @@
 import type { View } from 'react-native';
 
+import type { Size } from '@/setup/stage-geometry';
+
 import type { ExternalFile } from './file-storage';
 
 export class OutOfMemoryError extends Error {}
@@ -10,8 +12,5 @@ export interface ViewCapture {
    * that size, so lay the view out at `pixelSize / PixelRatio.get()`. Rejects
    * with OutOfMemoryError when the bitmap cannot be allocated.
    */
-  capturePng(
-    view: View,
-    pixelSize: { width: number; height: number },
-  ): Promise<ExternalFile>;
+  capturePng(view: View, pixelSize: Size): Promise<ExternalFile>;
 }

@@ -44,9 +44,9 @@ export function findTouchedItem(
       Math.abs(point.x - centerX),
       Math.abs(point.y - centerY),
     );
-    const reach = Math.max(width, MIN_TOUCH_TARGET) / 2;
+    const hitRadius = Math.max(width, MIN_TOUCH_TARGET) / 2;
     // Of markers stacked on one spot, the last is the one on top.
-    if (distance <= reach && distance <= nearestDistance) {
+    if (distance <= hitRadius && distance <= nearestDistance) {
       nearestItem = item;
       nearestDistance = distance;
     }

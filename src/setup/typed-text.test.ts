@@ -2,13 +2,8 @@ import * as fc from 'fast-check';
 
 import { DEFAULT_SETUP } from './defaults';
 import { NO_INSETS } from './stage-geometry';
-import {
-  applyTextEdit,
-  getTextBox,
-  getTextEdit,
-  getVisibleText,
-  truncateText,
-} from './typed-text';
+import { applyTextEdit, getTextEdit, truncateText } from './typed-text';
+import { getTextBox, getVisibleText } from './text-layout';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 const { typedText } = DEFAULT_SETUP;

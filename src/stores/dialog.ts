@@ -1,6 +1,6 @@
 import type { IconName } from '@/config/icons';
 
-export interface DialogAction<Id extends string> {
+export interface DialogButton<Id extends string> {
   id: Id;
   label: string;
   variant: 'primary' | 'secondary' | 'danger';
@@ -22,7 +22,7 @@ interface DialogText {
 
 /** Buttons, then a dismiss button: Cancel, or OK when there is no action. */
 export interface ActionsDialog<Id extends string> extends DialogText {
-  actions: DialogAction<Id>[];
+  actions: DialogButton<Id>[];
 }
 
 export interface OptionsDialog<Id extends string> extends DialogText {

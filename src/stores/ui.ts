@@ -20,7 +20,7 @@ export type MenuTab = (typeof MENU_TABS)[number];
 export type EditTarget =
   { kind: 'markers' } | { kind: 'overlay'; id: string } | { kind: 'video' };
 
-export interface ToastMessage {
+export interface ToastContent {
   tone: 'success' | 'warning';
   text: string;
 }
@@ -44,9 +44,9 @@ export interface UiState {
   undoHistory: Setup[];
   isLocked: boolean;
   isFieldFocused: boolean;
-  toast: ToastMessage | null;
+  toast: ToastContent | null;
   /** Warnings that arose on a clean Stage and wait for the Menu. */
-  deferredToasts: ToastMessage[];
+  deferredToasts: ToastContent[];
   /** The first one is shown, while the Menu is open. */
   dialogs: DialogRequest[];
   fileTask: FileTask | null;

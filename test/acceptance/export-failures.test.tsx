@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_SETUP } from '../fixtures/presets';
 import {
-  exportWith,
+  pressExportButton,
   finishCapture,
   listSharedSizes,
   listTemporaryPaths,
@@ -19,7 +19,7 @@ describe('out of memory at 8K', () => {
     const launched = await openExportTab();
     launched.services.viewCapture.maxPixelCount = 10_000_000;
     await press('8K');
-    await exportWith('Export');
+    await pressExportButton('Export');
     return launched;
   }
 
@@ -33,7 +33,7 @@ describe('out of memory at 8K', () => {
     const launched = await exportTooLarge();
 
     await press('Switch to 4K');
-    await exportWith('Export');
+    await pressExportButton('Export');
 
     expect(listSharedSizes(launched)).toEqual([{ width: 3840, height: 2160 }]);
   });
@@ -52,7 +52,7 @@ describe('an export that killed the app', () => {
     const launched = await openExportTab();
     launched.services.viewCapture.onCapture = () => new Promise(() => {});
     await press('8K');
-    await exportWith('Export');
+    await pressExportButton('Export');
     return launched.forceQuit();
   }
 
@@ -82,7 +82,7 @@ describe('with Photos access denied', () => {
   test('the PNG can still be shared', async () => {
     const launched = await saveWithoutAccess();
 
-    await exportWith('Share instead');
+    await pressExportButton('Share instead');
 
     expect(listSharedSizes(launched)).toEqual([{ width: 3840, height: 2160 }]);
   });
@@ -104,7 +104,7 @@ test.each([
   services.viewCapture.maxPixelCount = 0;
 
   await press(resolution);
-  await exportWith('Export');
+  await pressExportButton('Export');
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
@@ -115,7 +115,7 @@ test('reports a share sheet that does not open', async () => {
     'Another share request is being processed now.',
   );
 
-  await exportWith('Export');
+  await pressExportButton('Export');
 
   expect(screen.getByText("The PNG couldn't be exported")).toBeOnTheScreen();
 });
@@ -124,7 +124,7 @@ test('reports full storage and leaves no file', async () => {
   const launched = await openExportTab();
   launched.services.fileStorage.capacityByteCount = 1000;
 
-  await exportWith('Export');
+  await pressExportButton('Export');
 
   expect(screen.getByText(/isn't enough free storage/)).toBeOnTheScreen();
   expect(listTemporaryPaths(launched)).toEqual([]);
@@ -144,7 +144,7 @@ test('gives up on a capture that never returns', async () => {
   const { services } = await openExportTab();
   services.viewCapture.onCapture = () => new Promise(() => {});
 
-  await exportWith('Export');
+  await pressExportButton('Export');
   await advanceTime(120_000);
 
   expect(screen.getByText("The PNG couldn't be exported")).toBeOnTheScreen();
@@ -170,7 +170,7 @@ describe('with missing media', () => {
   test('does not wait for the video', async () => {
     const launched = await openExportTab({ setup: SAMPLE_SETUP });
 
-    await exportWith('Export');
+    await pressExportButton('Export');
 
     expect(listSharedSizes(launched)).toHaveLength(1);
   });

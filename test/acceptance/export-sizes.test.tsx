@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  exportWith,
+  pressExportButton,
   finishCapture,
   INCLUDE_HIDDEN,
   listSharedSizes,
@@ -23,7 +23,7 @@ test.each([
   for (const choice of choices) {
     await press(choice);
   }
-  await exportWith('Export');
+  await pressExportButton('Export');
 
   expect(listSharedSizes(launched)).toEqual([{ width, height }]);
 });
@@ -33,7 +33,7 @@ test('uses a custom width whose field still has focus', async () => {
   await press('Custom');
 
   fireEvent.changeText(screen.getByLabelText('Width'), '501');
-  await exportWith('Export');
+  await pressExportButton('Export');
 
   expect(listSharedSizes(launched)).toEqual([{ width: 501, height: 1080 }]);
 });

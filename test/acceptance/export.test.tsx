@@ -5,7 +5,7 @@ import { DEFAULT_SETUP } from '@/setup/defaults';
 
 import {
   countInCapture,
-  exportWith,
+  pressExportButton,
   finishCapture,
   getCaptureView,
   INCLUDE_HIDDEN,
@@ -25,7 +25,7 @@ describe('the 4K export', () => {
     const launched = await openExportTabWithMedia();
 
     await press('4K');
-    await exportWith('Export');
+    await pressExportButton('Export');
 
     expect(listSharedSizes(launched)).toEqual([{ width: 3840, height: 2160 }]);
   });
@@ -34,7 +34,7 @@ describe('the 4K export', () => {
     const { services } = await openExportTab();
     jest.setSystemTime(new Date(2027, 0, 11, 14, 2, 9));
 
-    await exportWith('Export');
+    await pressExportButton('Export');
 
     expect(services.fileSharing.sharedFiles).toMatchObject([
       {
@@ -136,9 +136,9 @@ describe('cleanup', () => {
   test('keeps only the PNG that was shared last', async () => {
     const launched = await openExportTab();
 
-    await exportWith('Export');
+    await pressExportButton('Export');
     await press('HD');
-    await exportWith('Export');
+    await pressExportButton('Export');
 
     expect(listTemporaryPaths(launched)).toEqual([
       expect.stringContaining('1920x1080'),
@@ -148,7 +148,7 @@ describe('cleanup', () => {
   test('leaves no temporary file after saving to Photos', async () => {
     const launched = await openExportTab();
 
-    await exportWith('Save to Photos');
+    await pressExportButton('Save to Photos');
 
     expect(listTemporaryPaths(launched)).toEqual([]);
     expect(launched.services.viewCapture.unreleasedFileCount).toBe(0);
@@ -157,7 +157,7 @@ describe('cleanup', () => {
   test('releases every video frame', async () => {
     const { services } = await openExportTabWithMedia();
 
-    await exportWith('Export');
+    await pressExportButton('Export');
     await press('Close menu');
 
     expect(services.mediaDecoder.openFrames.size).toBe(0);
@@ -167,7 +167,7 @@ describe('cleanup', () => {
 test('adds the PNG to Photos and says so', async () => {
   const { services } = await openExportTab();
 
-  await exportWith('Save to Photos');
+  await pressExportButton('Save to Photos');
 
   expect(services.photoLibrary.images).toHaveLength(1);
   expect(screen.getByText('Saved to Photos')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ import {
   createArchiveFile,
   createSampleOptions,
   listStoredPaths,
-  saveAs,
+  saveNamedPreset,
   waitUntilStored,
 } from '../support/presets';
 
@@ -66,7 +66,7 @@ const COMMANDS = [
 async function createInitialDisk() {
   const { app, forceQuit } = await launchApp(createSampleOptions());
   app.stores.setup.setState({ brightness: KITCHEN });
-  const { id } = await saveAs(app, 'Kitchen');
+  const { id } = await saveNamedPreset(app, 'Kitchen');
   app.stores.setup.setState({ brightness: PREVIOUS });
   await loadPreset(app, id);
   app.stores.setup.setState({ brightness: LIVE });

@@ -20,7 +20,7 @@ import {
   createServicesWithPresets,
   listPresetNames,
   listStoredPaths,
-  saveAs,
+  saveNamedPreset,
   waitUntilStored,
 } from '../support/presets';
 import {
@@ -50,7 +50,7 @@ async function importFile({ services }, file = createArchiveFile()) {
 
 async function openWithSavedSample() {
   const { app, forceQuit } = await launchApp(createSampleOptions());
-  await saveAs(app, 'Sc. 12/4');
+  await saveNamedPreset(app, 'Sc. 12/4');
   await waitUntilStored(app);
   return openPresetsTab(forceQuit());
 }

@@ -24,11 +24,11 @@ const SOCKET_TIMEOUT = { timeout: 20_000 };
 async function renderListeningApp(setup: Partial<Setup> = {}) {
   const services = createRemoteServices();
   const launched = await renderApp({ services, setup });
-  async function receive(address: string) {
+  async function receiveMessage(address: string) {
     services.oscTransport.receiveMessage(address);
     await advanceTime(FRAME_MS);
   }
-  return { ...launched, receive };
+  return { ...launched, receiveMessage };
 }
 
 test('goes black and answers when /screen/off arrives over real UDP', async () => {
@@ -64,18 +64,22 @@ test('goes black and answers when /screen/off arrives over real UDP', async () =
 });
 
 test('shows the limit toast for a 13th marker', async () => {
-  const { receive } = await renderListeningApp({ markers: createMarkers(12) });
+  const { receiveMessage } = await renderListeningApp({
+    markers: createMarkers(12),
+  });
 
-  await receive('/marker/add');
+  await receiveMessage('/marker/add');
 
   expect(screen.getByText('Marker limit reached (12)')).toBeOnTheScreen();
 });
 
 test('shows no toast for a 13th marker while locked', async () => {
-  const { receive } = await renderListeningApp({ markers: createMarkers(12) });
-  await receive('/screen/lock');
+  const { receiveMessage } = await renderListeningApp({
+    markers: createMarkers(12),
+  });
+  await receiveMessage('/screen/lock');
 
-  await receive('/marker/add');
+  await receiveMessage('/marker/add');
 
   expect(screen.queryByText('Marker limit reached (12)')).toBeNull();
 });

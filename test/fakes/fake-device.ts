@@ -10,7 +10,7 @@ import type {
 } from '@/services/hardware-input';
 import type { Unsubscribe } from '@/services/subscription';
 
-export class Emitter<Value = void> {
+class Emitter<Value = void> {
   private readonly listeners = new Set<(value: Value) => void>();
 
   subscribe = (listener: (value: Value) => void): Unsubscribe => {

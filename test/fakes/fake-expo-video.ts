@@ -15,7 +15,7 @@ const CLIPS: Record<string, FakeClip> = {
   'file:///prores.mov': { isSupported: false, videoRange: 'sdr' },
 };
 
-export class FakeExpoPlayer extends EventEmitter {
+class FakeExpoPlayer extends EventEmitter {
   uri: string | null = null;
   currentTime = 0;
   playing = false;

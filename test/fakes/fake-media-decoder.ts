@@ -1,12 +1,12 @@
-import { readBytesFile } from '@/media/copy-file';
+import { readBytesFile } from '@/media/file-io';
 import { getPngSize } from '@/media/media-type';
 import type { FileStorage } from '@/services/file-storage';
 import type {
-  DecodedSize,
   MediaDecoder,
   VideoFrame,
   VideoInfo,
 } from '@/services/media-decoder';
+import type { Size } from '@/setup/stage-geometry';
 
 import { readMediaFixture, type MediaFixtureName } from '../fixtures/media';
 
@@ -28,7 +28,7 @@ export class FakeMediaDecoder implements MediaDecoder {
 
   constructor(private readonly storage: FileStorage) {}
 
-  async getImageSize(uri: string): Promise<DecodedSize> {
+  async getImageSize(uri: string): Promise<Size> {
     const bytes = await this.readUri(uri);
     const size = startsWithFixture(bytes, 'sunset.jpg')
       ? { width: 1280, height: 720 }

@@ -1,7 +1,7 @@
 import { PNG } from 'pngjs';
 import type { View } from 'react-native';
 
-import type { PixelSize } from '@/media/media-type';
+import type { Size } from '@/setup/stage-geometry';
 import type { ExternalFile } from '@/services/file-storage';
 import { OutOfMemoryError, type ViewCapture } from '@/services/view-capture';
 
@@ -9,7 +9,7 @@ import { createBytesReader } from './memory-file-storage';
 
 const GRAYSCALE = 0;
 
-function encodeBlackPng({ width, height }: PixelSize): Uint8Array {
+function encodeBlackPng({ width, height }: Size): Uint8Array {
   const image = { width, height, data: Buffer.alloc(width * height) };
   return new Uint8Array(
     PNG.sync.write(Object.assign(new PNG(), image), {
@@ -28,7 +28,7 @@ export class FakeViewCapture implements ViewCapture {
   /** Runs while the view is mounted, so a test can inspect or stall it. */
   onCapture: () => void | Promise<void> = () => {};
 
-  async capturePng(_view: View, pixelSize: PixelSize): Promise<ExternalFile> {
+  async capturePng(_view: View, pixelSize: Size): Promise<ExternalFile> {
     await this.onCapture();
     if (pixelSize.width * pixelSize.height > this.maxPixelCount) {
       throw new OutOfMemoryError('Failed to allocate the bitmap');

@@ -57,7 +57,6 @@ export class FaultInjector {
     return {
       getItem: this.wrap(storage.getItem.bind(storage)),
       setItem: this.wrap(storage.setItem.bind(storage)),
-      removeItem: this.wrap(storage.removeItem.bind(storage)),
     };
   }
 

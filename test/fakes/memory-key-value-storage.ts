@@ -16,8 +16,4 @@ export class MemoryKeyValueStorage implements KeyValueStorage {
     this.writeCount += 1;
     this.values.set(key, value);
   }
-
-  async removeItem(key: string): Promise<void> {
-    this.values.delete(key);
-  }
 }

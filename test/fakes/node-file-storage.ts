@@ -3,20 +3,17 @@
  * a phone. It imports nothing from React Native, so Node scripts can bundle it.
  */
 import fs from 'node:fs';
-import { basename, dirname, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import type {
   DirectoryEntry,
-  ExternalFile,
   FileReader,
   FileStorage,
   FileWriter,
 } from '@/services/file-storage';
 
-export async function openNodeFileReader(
-  absolutePath: string,
-): Promise<FileReader> {
+async function openNodeFileReader(absolutePath: string): Promise<FileReader> {
   const descriptor = fs.openSync(absolutePath, 'r');
   return {
     byteCount: fs.fstatSync(descriptor).size,
@@ -26,14 +23,6 @@ export async function openNodeFileReader(
       return bytes.subarray(0, readCount);
     },
     close: async () => fs.closeSync(descriptor),
-  };
-}
-
-export function createNodeExternalFile(absolutePath: string): ExternalFile {
-  return {
-    name: basename(absolutePath),
-    openReader: () => openNodeFileReader(absolutePath),
-    release: async () => {},
   };
 }
 

@@ -32,7 +32,10 @@ export interface Step {
   seed: number;
 }
 
-function pick<Item>(items: readonly Item[], seed: number): Item | undefined {
+function pickItem<Item>(
+  items: readonly Item[],
+  seed: number,
+): Item | undefined {
   return items[seed % items.length];
 }
 
@@ -42,11 +45,11 @@ function getPresetName({ seed }: Step): string {
 }
 
 function getPresetId({ app, seed }: Step): string {
-  return pick(listPresets(app), seed)?.id ?? 'absent';
+  return pickItem(listPresets(app), seed)?.id ?? 'absent';
 }
 
 function getOverlayId({ app, seed }: Step): string {
-  return pick(app.stores.setup.getState().overlays, seed)?.id ?? 'absent';
+  return pickItem(app.stores.setup.getState().overlays, seed)?.id ?? 'absent';
 }
 
 /** One pick in five is a file that must be refused. */
@@ -57,8 +60,8 @@ function queuePick({ services, seed }: Step, name: MediaFixtureName): void {
 }
 
 function sendOscMessage({ app, seed }: Step): void {
-  const { address } = pick(OSC_COMMANDS, seed) ?? { address: '/unknown' };
-  const args = pick(OSC_ARGUMENTS, seed >> 8) ?? [];
+  const { address } = pickItem(OSC_COMMANDS, seed) ?? { address: '/unknown' };
+  const args = pickItem(OSC_ARGUMENTS, seed >> 8) ?? [];
   const replies = { submit: () => {}, cancel: () => {} };
   dispatchMessage(
     app,
@@ -71,7 +74,7 @@ function sendOscMessage({ app, seed }: Step): void {
 export const ACTIONS = {
   sendOscMessage,
   pressKey: ({ services, seed }) =>
-    services.hardwareInput.pressKey(pick(KEYS, seed) ?? 'Tab'),
+    services.hardwareInput.pressKey(pickItem(KEYS, seed) ?? 'Tab'),
   typeText: ({ app }) => typeText(app, '👩‍🎤'),
   undoEdit: ({ app }) => undoEdit(app),
   reset: ({ app }) => runCue(app, () => resetToDefaults(app)),

@@ -60,7 +60,7 @@ export async function pressButton(name: string): Promise<void> {
   await advanceTime(0);
 }
 
-export async function exportWith(buttonName: string): Promise<void> {
+export async function pressExportButton(buttonName: string): Promise<void> {
   await pressButton(buttonName);
   await finishCapture();
 }

@@ -42,7 +42,10 @@ function getPreset(result: PresetResult): Preset {
 }
 
 /** Saves the live setup, overwriting any preset called `name`. */
-export async function saveAs(app: AppInstance, name: string): Promise<Preset> {
+export async function saveNamedPreset(
+  app: AppInstance,
+  name: string,
+): Promise<Preset> {
   return getPreset(await savePreset(app, { name, canOverwrite: true }));
 }
 
@@ -53,7 +56,7 @@ export function createArchiveFile(
 }
 
 /** Imports the version 1 archive, overwriting any preset called `name`. */
-export async function importAs(
+export async function importNamedPreset(
   app: AppInstance,
   name: string,
 ): Promise<Preset> {
@@ -72,7 +75,7 @@ export async function createServicesWithPresets(
   const { app, forceQuit } = await launchApp();
   for (let number = 1; number <= presetCount; number += 1) {
     app.stores.setup.setState({ brightness: number });
-    await saveAs(app, `Scene ${number}`);
+    await saveNamedPreset(app, `Scene ${number}`);
   }
   await waitUntilStored(app);
   return forceQuit();

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { closeMenu, openMenu, selectTab } from '@/commands/menu';
+import { CORNER_HOLD_MS } from '@/components/stage/touch-recognizer';
 import { Button, DialogFrame } from '@/components/ui';
 import { getRenderedColor } from '@/setup/color';
 
 import { useApp, useSetup, useUi } from './app-context';
-
-const UNLOCK_HOLD_MS = 2000;
 
 /** Keeps the backdrop color up. A locked Stage shows no message until held. */
 function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
@@ -35,7 +34,7 @@ function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
         <Pressable
           role="button"
           aria-label={t('stage.openMenu')}
-          delayLongPress={UNLOCK_HOLD_MS}
+          delayLongPress={CORNER_HOLD_MS}
           onLongPress={() => openMenu(app)}
           className="flex-1"
         />

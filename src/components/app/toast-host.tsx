@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { showNextToast } from '@/commands/toasts';
 import { Icon, Text } from '@/components/ui';
-import type { ToastMessage } from '@/stores/ui';
+import type { ToastContent } from '@/stores/ui';
 
 import { useApp, useUi } from './app-context';
 
@@ -13,7 +13,7 @@ const MIN_VISIBLE_MS = 2500;
 const READING_MS_PER_CHARACTER = 60;
 const TOP_MARGIN = 12;
 
-function ToastPill({ tone, text }: ToastMessage): ReactElement {
+function ToastPill({ tone, text }: ToastContent): ReactElement {
   return (
     <View className="mx-4 max-w-[480px] flex-row items-center gap-2.5 rounded-[24px] border border-control bg-card px-4 py-3">
       <Icon

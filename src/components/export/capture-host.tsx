@@ -62,7 +62,7 @@ function CaptureSurface({ job }: { job: CaptureJob }): ReactElement {
       <StageLayers
         setup={setup}
         viewport={viewport}
-        videoPicture={
+        videoElement={
           video &&
           videoFrame && (
             <VideoStill

@@ -49,7 +49,7 @@ function PreviewLayers({ viewport }: { viewport: Viewport }): ReactElement {
       testID="export-preview"
       setup={setup}
       viewport={viewport}
-      videoPicture={setup.video && <PreviewVideo video={setup.video} />}
+      videoElement={setup.video && <PreviewVideo video={setup.video} />}
     />
   );
 }

@@ -14,11 +14,9 @@ import {
   Button,
   ButtonRow,
   Card,
-  FieldError,
   Footnote,
-  Row,
   SegmentedControl,
-  ValueField,
+  ValueRow,
 } from '@/components/ui';
 import {
   EXPORT_ORIENTATIONS,
@@ -40,17 +38,12 @@ function EdgeRow({
   draft: EdgeDraft;
 }): ReactElement {
   return (
-    <View>
-      <Row label={label}>
-        <ValueField
-          label={label}
-          draft={draft}
-          characterCount={6}
-          keyboardType="number-pad"
-        />
-      </Row>
-      <FieldError message={draft.error} />
-    </View>
+    <ValueRow
+      label={label}
+      draft={draft}
+      characterCount={6}
+      keyboardType="number-pad"
+    />
   );
 }
 

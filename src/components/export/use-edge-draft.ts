@@ -6,7 +6,7 @@ import { useApp } from '@/components/app/app-context';
 import { useFieldDraft } from '@/components/ui';
 import type { FieldDraft } from '@/components/ui/use-field-draft';
 import { EXPORT_EDGE_RANGE, parseExportEdge } from '@/export/export-size';
-import type { PixelSize } from '@/media/media-type';
+import type { Size } from '@/setup/stage-geometry';
 
 export interface EdgeDraft extends FieldDraft {
   isValid: boolean;
@@ -16,7 +16,7 @@ export interface EdgeDraft extends FieldDraft {
  * A valid length applies as it is typed, because Export can be tapped while the
  * field still has focus. An invalid one shows its error only on commit.
  */
-export function useEdgeDraft(edge: keyof PixelSize): EdgeDraft {
+export function useEdgeDraft(edge: keyof Size): EdgeDraft {
   const app = useApp();
   const { t } = useTranslation();
   const storedLength = useStore(

@@ -3,6 +3,8 @@
  * back to it would break an input method's composition, and React Native drops
  * a write that crosses a key press.
  */
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
 import { MAX_TYPED_TEXT_LENGTH } from '@/setup/limits';
 import { getTextEdit, type TextEdit } from '@/setup/typed-text';
 
@@ -28,13 +30,37 @@ function splitPadding(text: string): { paddingCount: number; keys: string } {
   return { paddingCount: text.length - keys.length, keys };
 }
 
+/** Whether removing the grapheme at `index` from `longText` gives `shortText`. */
+function isOneShorter(
+  longText: string,
+  shortText: string,
+  index: number,
+): boolean {
+  const graphemes = [...splitGraphemes(longText)];
+  graphemes.splice(index, 1);
+  return longText !== shortText && graphemes.join('') === shortText;
+}
+
+/** An arrow key can move the invisible caret. Keys still edit the text's end. */
+function getKeyEdit(previousKeys: string, nextKeys: string): TextEdit {
+  const edit = getTextEdit(previousKeys, nextKeys);
+  const caretIndex = countGraphemes(previousKeys) - edit.deletedCount;
+  if (isOneShorter(nextKeys, previousKeys, caretIndex)) {
+    const [insertedText = ''] = splitGraphemes(edit.insertedText);
+    return { deletedCount: 0, insertedText };
+  }
+  return isOneShorter(previousKeys, nextKeys, caretIndex)
+    ? { deletedCount: 1, insertedText: '' }
+    : edit;
+}
+
 export function getBufferEdit(
   previousText: string,
   nextText: string,
 ): TextEdit {
   const previous = splitPadding(previousText);
   const next = splitPadding(nextText);
-  const { deletedCount, insertedText } = getTextEdit(previous.keys, next.keys);
+  const { deletedCount, insertedText } = getKeyEdit(previous.keys, next.keys);
   const deletedPadding = Math.max(0, previous.paddingCount - next.paddingCount);
   return { deletedCount: deletedCount + deletedPadding, insertedText };
 }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/app/app-context';
 import { useViewport } from '@/components/stage/use-viewport';
+import { getPixelSize } from '@/export/export-viewport';
 import type { MediaFile } from '@/setup/schema';
 import type { Size } from '@/setup/stage-geometry';
 import type { MediaState } from '@/stores/media';
@@ -16,7 +17,5 @@ export function useIsMissing({ fileUri }: MediaFile): boolean {
 }
 
 export function useStagePixelSize(): Size {
-  const { width, height } = useViewport();
-  const { scale } = useWindowDimensions();
-  return { width: width * scale, height: height * scale };
+  return getPixelSize(useViewport(), useWindowDimensions().scale);
 }

@@ -55,16 +55,16 @@ function useSliderFadeStyle(): AnimatedStyle<ViewStyle> {
 export function Sheet({ keyboardHeight, children }: PanelProps): ReactElement {
   const app = useApp();
   const { height, insets } = useViewport();
-  const isReading = useUi(ui => ui.activeTab === 'guide');
+  const isGuideActive = useUi(ui => ui.activeTab === 'guide');
   const [isExpanded, setIsExpanded] = useState(false);
   const expandedTop = insets.top + EXPANDED_MARGIN;
   const collapsedTop = height * PREVIEW_RATIO;
-  const mustExpand = isReading || keyboardHeight > 0;
-  const restingTop = isExpanded || mustExpand ? expandedTop : collapsedTop;
+  const mustExpand = isGuideActive || keyboardHeight > 0;
+  const targetTop = isExpanded || mustExpand ? expandedTop : collapsedTop;
   const top = useSharedValue(height);
   const fadeStyle = useSliderFadeStyle();
 
-  useEffect(() => top.set(withTiming(restingTop, TIMING)), [top, restingTop]);
+  useEffect(() => top.set(withTiming(targetTop, TIMING)), [top, targetTop]);
 
   const drag = useMemo(() => {
     function settleSheet(projectedTop: number): void {

@@ -23,7 +23,7 @@ const LABEL_PADDING = 8;
 const MAX_LABEL_SCALE = 1.3;
 
 /** Fits whole tabs and one half, so that a cut tab shows there are more. */
-export function getTabLength(barLength: number, minTabLength: number): number {
+function getTabLength(barLength: number, minTabLength: number): number {
   if (barLength >= minTabLength * MENU_TABS.length) {
     return minTabLength;
   }

@@ -1,7 +1,7 @@
 import type { IconName } from '@/config/icons';
 import type { MenuTab } from '@/stores/ui';
 
-/** The filled icons. Each has an `-outline` twin for the inactive state. */
+/** The filled icons. Each has an `-outline` variant for the inactive state. */
 export const TAB_ICONS = {
   color: 'color-palette',
   markers: 'locate',

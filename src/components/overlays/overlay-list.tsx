@@ -5,7 +5,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { sortTopFirst } from '@/commands/overlays';
+import { sortTopFirst } from '@/setup/media-files';
 import { useSetup } from '@/components/app/app-context';
 import { useInteraction, useIsSliderHeld } from '@/components/ui';
 import type { Overlay } from '@/setup/schema';

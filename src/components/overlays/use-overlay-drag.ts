@@ -10,7 +10,8 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { AppInstance } from '@/commands/app-instance';
-import { moveOverlay, sortTopFirst } from '@/commands/overlays';
+import { moveOverlay } from '@/commands/overlays';
+import { sortTopFirst } from '@/setup/media-files';
 import { useApp } from '@/components/app/app-context';
 import { clampToRange } from '@/setup/limits';
 import type { Overlay } from '@/setup/schema';
@@ -50,7 +51,7 @@ interface DragContext extends ListRefs {
   setDrag: (drag: OverlayDrag | null) => void;
 }
 
-interface Finger {
+interface PointerPosition {
   absoluteY: number;
   translationY: number;
 }
@@ -61,12 +62,12 @@ class DragTracker {
   private ids: string[] = [];
   private startScrollOffset = 0;
   private dropIndex = -1;
-  private finger: Finger = { absoluteY: 0, translationY: 0 };
+  private finger: PointerPosition = { absoluteY: 0, translationY: 0 };
   private frameRequest = 0;
 
   constructor(private readonly context: DragContext) {}
 
-  startDrag(overlayId: string, finger: Finger): void {
+  startDrag(overlayId: string, finger: PointerPosition): void {
     const { app, metricsRef } = this.context;
     this.overlayId = overlayId;
     this.ids = sortTopFirst(app.stores.setup.getState().overlays).map(
@@ -74,12 +75,12 @@ class DragTracker {
     );
     this.startScrollOffset = metricsRef.current.scrollOffset;
     this.dropIndex = -1;
-    this.moveFinger(finger);
+    this.movePointer(finger);
     this.stopScrolling();
     this.scrollNearEdges();
   }
 
-  moveFinger(finger: Finger): void {
+  movePointer(finger: PointerPosition): void {
     const { app, metricsRef, pointerY, setDrag } = this.context;
     const { top, scrollOffset, rowHeights } = metricsRef.current;
     const sourceIndex = this.ids.indexOf(this.overlayId);
@@ -125,7 +126,7 @@ class DragTracker {
     if (offset !== scrollOffset) {
       metricsRef.current.scrollOffset = offset;
       listRef.current?.scrollToOffset({ offset, animated: false });
-      this.moveFinger(this.finger);
+      this.movePointer(this.finger);
     }
     this.frameRequest = requestAnimationFrame(() => this.scrollNearEdges());
   }
@@ -161,7 +162,7 @@ export function useOverlayDrag(): OverlayDragBinding {
         // It must start before the list takes the touch for a scroll.
         .minDistance(1)
         .onStart(event => tracker.startDrag(overlayId, event))
-        .onUpdate(event => tracker.moveFinger(event))
+        .onUpdate(event => tracker.movePointer(event))
         .onEnd((_event, isCompleted) => tracker.endDrag(isCompleted)),
     [tracker],
   );

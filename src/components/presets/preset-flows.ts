@@ -71,7 +71,7 @@ export async function requestImport(app: AppInstance): Promise<void> {
     return showPresetFailure(app, { status: 'limit_reached' });
   }
   const pick = await app.services.mediaPicker
-    .pickFiles({ source: 'files', content: 'any' })
+    .pickFiles({ source: 'files' })
     .catch(() => showPresetFailure(app, { status: 'failed' }));
   if (pick?.status === 'picked') {
     const [file] = pick.files;

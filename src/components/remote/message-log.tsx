@@ -21,7 +21,7 @@ const RESULT_COLORS = {
 } as const;
 
 /** Local time as "14:02:11". */
-function formatTime(isoTime: string): string {
+function formatLogTime(isoTime: string): string {
   return new Date(isoTime).toTimeString().slice(0, 8);
 }
 
@@ -32,7 +32,7 @@ function LogRow({ entry }: { entry: OscLogEntry }): ReactElement {
   return (
     <View accessible className="flex-row gap-2.5 py-2.5">
       <Text variant="mono" color="textSecondary">
-        {formatTime(at)}
+        {formatLogTime(at)}
       </Text>
       <View className="flex-1">
         <View className="flex-row gap-2.5">

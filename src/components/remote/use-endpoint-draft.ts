@@ -33,8 +33,7 @@ export function useEndpointDraft(setting: keyof OscEndpoints): FieldDraft {
     own_address: t('remote.ownAddress'),
   };
   return useFieldDraft(String(value), text => {
-    // Compatibility normalization turns full-width digits into ASCII.
-    const changes = { [setting]: parseValue(text.normalize('NFKC').trim()) };
+    const changes = { [setting]: parseValue(text.trim()) };
     return errorMessages[updateOscEndpoints(app, changes)];
   });
 }

@@ -23,13 +23,13 @@ import { useViewport } from './use-viewport';
 function LiveLayers({ viewport }: { viewport: Viewport }): ReactElement {
   const { Surface } = useApp().services.videoPlayer;
   const setup = useSetup(state => state);
-  const videoPicture = useMemo(() => <Surface />, [Surface]);
+  const videoElement = useMemo(() => <Surface />, [Surface]);
   return (
     <StageLayers
       testID="stage"
       setup={setup}
       viewport={viewport}
-      videoPicture={videoPicture}
+      videoElement={videoElement}
       Frame={LiveFrame}
     />
   );

@@ -18,7 +18,7 @@ interface StageLayersProps {
   setup: Setup;
   viewport: Viewport;
   /** The player's surface on the live Stage, a still frame anywhere else. */
-  videoPicture: ReactNode;
+  videoElement: ReactNode;
   Frame?: ItemFrame;
   /** Called for the background and for each overlay. */
   onImageSettled?: ImageSettledListener;
@@ -29,7 +29,7 @@ interface StageLayersProps {
 export function StageLayers({
   setup,
   viewport,
-  videoPicture,
+  videoElement,
   Frame = StaticFrame,
   onImageSettled,
   testID,
@@ -70,7 +70,7 @@ export function StageLayers({
         {setup.video && (
           <VideoLayer
             video={setup.video}
-            picture={videoPicture}
+            videoElement={videoElement}
             viewport={viewport}
             Frame={Frame}
           />

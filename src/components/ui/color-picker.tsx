@@ -8,6 +8,7 @@ import type { Rgb } from '@/setup/schema';
 
 import { Choice, ChoiceGroup } from './choice';
 import { SliderRow } from './slider-row';
+import { useFieldDraft } from './use-field-draft';
 import { ValueRow } from './value-field';
 
 const CHANNELS = ['r', 'g', 'b'] as const;
@@ -63,21 +64,21 @@ export function HexRow({
   ...rowProps
 }: HexRowProps): ReactElement {
   const { t } = useTranslation();
+  const draft = useFieldDraft(formatHexColor(color), text => {
+    const typedColor = parseHexColor(text);
+    if (!typedColor) {
+      return t('common.invalidHexColor');
+    }
+    onChange(typedColor);
+    return null;
+  });
   return (
     <ValueRow
       {...rowProps}
       fieldLabel={t('common.hexColor')}
-      text={formatHexColor(color)}
+      draft={draft}
       characterCount={8}
       keyboardType="ascii-capable"
-      onCommit={text => {
-        const typedColor = parseHexColor(text);
-        if (!typedColor) {
-          return t('common.invalidHexColor');
-        }
-        onChange(typedColor);
-        return null;
-      }}
     />
   );
 }

@@ -6,14 +6,10 @@ import { useInteraction } from './interaction';
 
 interface ScrollAreaProps {
   children: ReactNode;
-  isScrollEnabled?: boolean;
 }
 
 /** A padded column that scrolls, and keeps its focused field in view. */
-export function ScrollArea({
-  children,
-  isScrollEnabled = true,
-}: ScrollAreaProps): ReactElement {
+export function ScrollArea({ children }: ScrollAreaProps): ReactElement {
   const { store } = useInteraction();
   const isSliderHeld = useIsSliderHeld();
   const scrollRef = useRef<ScrollView>(null);
@@ -36,7 +32,7 @@ export function ScrollArea({
   return (
     <ScrollView
       ref={scrollRef}
-      scrollEnabled={isScrollEnabled && !isSliderHeld}
+      scrollEnabled={!isSliderHeld}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
       onLayout={revealFocusedField}>

@@ -20,7 +20,7 @@ export interface TextFieldProps extends Omit<
   onFocusChange?: (isFocused: boolean) => void;
 }
 
-/** While it has focus, shortcuts rest and its scroll view keeps it visible. */
+/** While it has focus, shortcuts are disabled and its scroll view keeps it visible. */
 export function TextField({
   label,
   variant = 'text',

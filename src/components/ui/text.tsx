@@ -14,7 +14,6 @@ const VARIANT_CLASSES = {
   title: 'font-semibold text-[22px] leading-[30px]',
   heading: 'font-semibold text-[17px] leading-[24px]',
   button: 'font-semibold text-[15px] leading-[21px]',
-  label: 'font-medium text-[15px] leading-[21px]',
   body: 'font-regular text-[15px] leading-[21px]',
   section: 'font-medium text-[13px] leading-[18px]',
   note: 'font-regular text-[13px] leading-[18px]',

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 /** Applies `text`, or returns the message that says why it cannot be applied. */
-export type CommitText = (text: string) => string | null;
+type CommitText = (text: string) => string | null;
 
 export interface FieldDraft {
   text: string;
@@ -33,7 +33,8 @@ export function useFieldDraft(
 
   function commit(): void {
     if (draft) {
-      const error = commitText(draft.text);
+      // NFKC turns the full-width characters of CJK keyboards into ASCII.
+      const error = commitText(draft.text.normalize('NFKC'));
       setDraft(error === null ? null : { text: draft.text, error });
     }
   }

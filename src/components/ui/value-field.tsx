@@ -4,11 +4,7 @@ import { useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { Row, type RowProps } from './row';
 import { MAX_FONT_SCALE } from './text';
 import { FieldError, TextField } from './text-field';
-import {
-  useFieldDraft,
-  type CommitText,
-  type FieldDraft,
-} from './use-field-draft';
+import type { FieldDraft } from './use-field-draft';
 
 const MONO_CHARACTER_WIDTH = 7.8;
 const MIN_PADDING = 8;
@@ -72,11 +68,9 @@ export function ValueField({
   );
 }
 
-interface ValueRowProps extends InputOptions, Omit<RowProps, 'children'> {
+interface ValueRowProps extends ValueFieldProps, Omit<RowProps, 'children'> {
   /** The field's accessible name, when it differs from the row's label. */
   fieldLabel?: string;
-  text: string;
-  onCommit: CommitText;
 }
 
 /** A row with one ValueField, and that field's error under it. */
@@ -85,17 +79,14 @@ export function ValueRow({
   fieldLabel = label,
   detail,
   leading,
-  text,
-  onCommit,
-  ...inputOptions
+  ...fieldProps
 }: ValueRowProps): ReactElement {
-  const draft = useFieldDraft(text, onCommit);
   return (
     <View>
       <Row label={label} detail={detail} leading={leading}>
-        <ValueField label={fieldLabel} draft={draft} {...inputOptions} />
+        <ValueField label={fieldLabel} {...fieldProps} />
       </Row>
-      <FieldError message={draft.error} />
+      <FieldError message={fieldProps.draft.error} />
     </View>
   );
 }

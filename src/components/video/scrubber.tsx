@@ -72,7 +72,7 @@ export function Scrubber({ video }: { video: VideoOverlay }): ReactElement {
 
   const { rowRef, onSlidingChange } = useHeldSlider(renderRow);
 
-  /** Playback rests while the thumb is held, or it would pull the thumb along. */
+  /** Playback pauses while the thumb is held, or it would pull the thumb along. */
   function handleSlidingChange(isSliding: boolean): void {
     onSlidingChange(isSliding);
     if (isSliding) {

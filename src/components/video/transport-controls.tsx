@@ -2,11 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import {
-  changeVideoSettings,
-  rewindVideo,
-  toggleVideo,
-} from '@/commands/video';
+import { updateVideo, rewindVideo, toggleVideo } from '@/commands/video';
 import { useApp } from '@/components/app/app-context';
 import { Button, IconButton } from '@/components/ui';
 import type { VideoOverlay } from '@/setup/schema';
@@ -49,14 +45,14 @@ export function TransportControls({
         icon="repeat"
         label={t('video.loop')}
         isOn={loop}
-        onPress={() => changeVideoSettings(app, { loop: !loop })}
+        onPress={() => updateVideo(app, { loop: !loop })}
       />
       <IconButton
         size="large"
         icon={muted ? 'volume-mute-outline' : 'volume-high-outline'}
         label={t('video.mute')}
         isOn={muted}
-        onPress={() => changeVideoSettings(app, { muted: !muted })}
+        onPress={() => updateVideo(app, { muted: !muted })}
       />
     </View>
   );

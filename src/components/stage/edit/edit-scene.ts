@@ -16,6 +16,7 @@ import {
   VIDEO_SIZE_RANGE,
   type NumberRange,
 } from '@/setup/limits';
+import { sortTopFirst } from '@/setup/media-files';
 import type { Setup } from '@/setup/schema';
 import {
   getMarkerBox,
@@ -135,8 +136,8 @@ export function findTargetAt(
   if (setup.video && containsPoint(getVideoBox(setup.video, viewport), point)) {
     return { kind: 'video' };
   }
-  const [overlay] = setup.overlays
-    .filter(item => containsPoint(getOverlayBox(item, viewport), point))
-    .sort((a, b) => b.z - a.z);
+  const overlay = sortTopFirst(setup.overlays).find(item =>
+    containsPoint(getOverlayBox(item, viewport), point),
+  );
   return overlay ? { kind: 'overlay', id: overlay.id } : null;
 }

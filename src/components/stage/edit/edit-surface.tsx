@@ -13,7 +13,7 @@ import type { EditTarget } from '@/stores/ui';
 
 import { useViewport } from '../use-viewport';
 import { findTargetAt, getEditScene, storeItem } from './edit-scene';
-import { DeleteOffer, MarkerHandles } from './marker-controls';
+import { DeleteButton, MarkerHandles } from './marker-controls';
 import { SelectionOverlay } from './selection-overlay';
 import { DRAG_THRESHOLD, useEditGestures } from './use-edit-gestures';
 
@@ -30,14 +30,14 @@ export function EditSurface({
   const viewport = useViewport();
   const setup = useSetup(state => state);
   const isMarker = target.kind === 'markers';
-  const [offerId, setOfferId] = useState<string | null>(null);
+  const [deleteTargetId, setDeleteTargetId] = useState<string | null>(null);
   const scene = useMemo(
     () => getEditScene(setup, target, viewport),
     [setup, target, viewport],
   );
   const storeReleasedItem = useCallback(
     (item: StageItem) => {
-      setOfferId(null);
+      setDeleteTargetId(null);
       storeItem(app, target, item, scene.bounds, viewport);
     },
     [app, target, scene, viewport],
@@ -54,12 +54,12 @@ export function EditSurface({
       .runOnJS(true)
       .enabled(isMarker)
       .maxDistance(DRAG_THRESHOLD)
-      .onBegin(() => setOfferId(null))
+      .onBegin(() => setDeleteTargetId(null))
       .onStart(point => {
         const item = findTouchedItem(scene.items, point);
         if (item) {
           app.services.haptics.playTick();
-          setOfferId(item.id);
+          setDeleteTargetId(item.id);
         }
       });
     const tap = Gesture.Tap()
@@ -79,13 +79,13 @@ export function EditSurface({
     );
   }, [app, gestures, isMarker, scene, setup, touchGesture, viewport]);
 
-  const offerItem = scene.items.find(({ id }) => id === offerId);
+  const deleteTarget = scene.items.find(({ id }) => id === deleteTargetId);
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="absolute inset-0">
           {isMarker && (
-            <MarkerHandles items={scene.items} onActivate={setOfferId} />
+            <MarkerHandles items={scene.items} onActivate={setDeleteTargetId} />
           )}
         </View>
       </GestureDetector>
@@ -94,7 +94,9 @@ export function EditSurface({
         isMarker={isMarker}
         guides={guides}
       />
-      {offerItem && <DeleteOffer item={offerItem} bounds={scene.bounds} />}
+      {deleteTarget && (
+        <DeleteButton item={deleteTarget} bounds={scene.bounds} />
+      )}
     </>
   );
 }

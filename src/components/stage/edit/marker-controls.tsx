@@ -12,39 +12,39 @@ import { clampToRange } from '@/setup/limits';
 import { getBoxStyle } from '../item-frame';
 import { RING_PADDING } from './selection-overlay';
 
-const OFFER_WIDTH = 150;
-const OFFER_HEIGHT = 48;
-const OFFER_GAP = 8;
-/** Room for the position readout, when the offer goes below the marker. */
+const BUTTON_WIDTH = 150;
+const BUTTON_HEIGHT = 48;
+const BUTTON_GAP = 8;
+/** Room for the position readout, when the button goes below the marker. */
 const READOUT_CLEARANCE = 40;
 
-interface DeleteOfferProps {
+interface DeleteButtonProps {
   item: StageItem;
   bounds: EditBounds;
 }
 
 /** The Delete button that a long press brings up beside a marker. */
-export function DeleteOffer({
+export function DeleteButton({
   item: { id, box },
   bounds: { xRange, yRange },
-}: DeleteOfferProps): ReactElement {
+}: DeleteButtonProps): ReactElement {
   const app = useApp();
   const { t } = useTranslation();
-  const distance = box.height / 2 + RING_PADDING + OFFER_GAP;
-  const topAbove = box.centerY - distance - OFFER_HEIGHT;
+  const distance = box.height / 2 + RING_PADDING + BUTTON_GAP;
+  const topAbove = box.centerY - distance - BUTTON_HEIGHT;
   const topBelow = box.centerY + distance + READOUT_CLEARANCE;
   const top = Math.min(
     topAbove >= yRange.min ? topAbove : topBelow,
-    yRange.max - OFFER_HEIGHT,
+    yRange.max - BUTTON_HEIGHT,
   );
-  const left = clampToRange(box.centerX - OFFER_WIDTH / 2, {
+  const left = clampToRange(box.centerX - BUTTON_WIDTH / 2, {
     min: xRange.min,
-    max: xRange.max - OFFER_WIDTH,
+    max: xRange.max - BUTTON_WIDTH,
   });
   return (
     <View
       className="absolute items-center"
-      style={{ left, top, width: OFFER_WIDTH }}>
+      style={{ left, top, width: BUTTON_WIDTH }}>
       <Button
         label={t('common.delete')}
         icon="trash-outline"

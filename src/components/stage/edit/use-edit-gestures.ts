@@ -17,7 +17,7 @@ import type { EditTarget } from '@/stores/ui';
 import { useStageMotion } from '../stage-motion';
 import type { EditScene } from './edit-scene';
 
-/** A finger held for the delete offer may drift this far. */
+/** A finger held for the Delete button may drift this far. */
 export const DRAG_THRESHOLD = 6;
 
 interface EditGestures {
@@ -39,7 +39,7 @@ export function useEditGestures(
   const { selection } = useStageMotion();
   const guides = useSharedValue(NO_GUIDES);
   /** Where the fingers have the selection, before bounds and snapping. */
-  const freeBox = useSharedValue<ItemBox | null>(null);
+  const unconstrainedBox = useSharedValue<ItemBox | null>(null);
   const activeCount = useSharedValue(0);
   const touchOrigin = useSharedValue({ x: 0, y: 0 });
 
@@ -61,7 +61,7 @@ export function useEditGestures(
     const startGesture = (): void => {
       'worklet';
       if (activeCount.get() === 0) {
-        freeBox.set(selection.get()?.box ?? null);
+        unconstrainedBox.set(selection.get()?.box ?? null);
       }
       activeCount.set(activeCount.get() + 1);
     };
@@ -74,7 +74,7 @@ export function useEditGestures(
     ): void => {
       'worklet';
       const item = selection.get();
-      const box = freeBox.get();
+      const box = unconstrainedBox.get();
       if (!item || !box) {
         return;
       }
@@ -94,7 +94,7 @@ export function useEditGestures(
       ) {
         scheduleOnRN(playTick);
       }
-      freeBox.set(nextBox);
+      unconstrainedBox.set(nextBox);
       guides.set(result.guides);
       selection.set({ id: item.id, box: result.box });
     };
@@ -157,7 +157,7 @@ export function useEditGestures(
     playTick,
     selection,
     guides,
-    freeBox,
+    unconstrainedBox,
     activeCount,
     touchOrigin,
   ]);

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
 
-import { getPixelShare } from '@/media/image-budget';
+import { getPixelBudgetRatio } from '@/media/image-budget';
+import { sortBottomFirst } from '@/setup/media-files';
 import type { Overlay } from '@/setup/schema';
 import { getOverlayBox, type Viewport } from '@/setup/stage-geometry';
 
@@ -16,12 +17,12 @@ interface SharedProps {
 
 interface OverlayItemProps extends SharedProps {
   overlay: Overlay;
-  pixelShare: number;
+  pixelBudgetRatio: number;
 }
 
 const OverlayItem = memo(function OverlayItem({
   overlay,
-  pixelShare,
+  pixelBudgetRatio,
   viewport,
   Frame,
   onImageSettled,
@@ -33,7 +34,7 @@ const OverlayItem = memo(function OverlayItem({
         key={overlay.fileUri}
         image={overlay}
         size={box}
-        pixelShare={pixelShare}
+        pixelBudgetRatio={pixelBudgetRatio}
         onSettled={onImageSettled}
       />
     </Frame>
@@ -44,21 +45,19 @@ export const OverlayLayer = memo(function OverlayLayer({
   overlays,
   ...sharedProps
 }: SharedProps & { overlays: Overlay[] }): ReactElement[] {
-  const pixelShare = getPixelShare(
+  const pixelBudgetRatio = getPixelBudgetRatio(
     overlays.map(overlay => ({
       fileSize: overlay,
       drawnSize: getOverlayBox(overlay, sharedProps.viewport),
     })),
     PixelRatio.get(),
   );
-  return [...overlays]
-    .sort((a, b) => a.z - b.z)
-    .map(overlay => (
-      <OverlayItem
-        key={overlay.id}
-        overlay={overlay}
-        pixelShare={pixelShare}
-        {...sharedProps}
-      />
-    ));
+  return sortBottomFirst(overlays).map(overlay => (
+    <OverlayItem
+      key={overlay.id}
+      overlay={overlay}
+      pixelBudgetRatio={pixelBudgetRatio}
+      {...sharedProps}
+    />
+  ));
 });

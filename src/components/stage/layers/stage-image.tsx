@@ -17,7 +17,7 @@ interface StageImageProps {
   image: BackgroundImage;
   /** The size of the parent, which the image covers. */
   size: Size;
-  pixelShare?: number;
+  pixelBudgetRatio?: number;
   onSettled?: ImageSettledListener;
 }
 
@@ -31,7 +31,7 @@ function getCoverSize(image: Size, size: Size): Size {
 export function StageImage({
   image,
   size,
-  pixelShare = 1,
+  pixelBudgetRatio = 1,
   onSettled,
 }: StageImageProps): ReactElement {
   const { fileStorage, mediaDecoder } = useApp().services;
@@ -46,7 +46,7 @@ export function StageImage({
   const drawnSize = getCoverSize(image, size);
   const viewScale = getViewScale(
     { fileSize: image, drawnSize },
-    pixelShare,
+    pixelBudgetRatio,
     PixelRatio.get(),
   );
 

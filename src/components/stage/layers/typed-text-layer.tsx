@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 
 import type { TypedText } from '@/setup/schema';
 import type { Viewport } from '@/setup/stage-geometry';
-import { getTextBox, getVisibleText } from '@/setup/typed-text';
+import { getTextBox, getVisibleText } from '@/setup/text-layout';
 
 interface TypedTextLayerProps {
   typedText: TypedText;

@@ -9,14 +9,14 @@ import { MissingPlaceholder } from './missing-placeholder';
 
 interface VideoLayerProps {
   video: VideoOverlay;
-  picture: ReactNode;
+  videoElement: ReactNode;
   viewport: Viewport;
   Frame: ItemFrame;
 }
 
 export const VideoLayer = memo(function VideoLayer({
   video,
-  picture,
+  videoElement,
   viewport,
   Frame,
 }: VideoLayerProps): ReactElement {
@@ -27,7 +27,7 @@ export const VideoLayer = memo(function VideoLayer({
       {isMissing ? (
         <MissingPlaceholder icon="videocam-off-outline" size={box} />
       ) : (
-        picture
+        videoElement
       )}
     </Frame>
   );
