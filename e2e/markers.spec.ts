@@ -46,18 +46,28 @@ test('a dragged marker keeps its relative position after rotation', async ({
   });
 });
 
-test('a marker snaps to the center line and to another marker', async ({
-  preview,
-  page,
-}) => {
-  await startEditMode(preview);
+for (const { target, release, expectedCenter } of [
+  {
+    target: 'the center line',
+    release: { x: 199, y: 250 },
+    expectedCenter: { x: 195, y: 250 },
+  },
+  {
+    target: 'another marker',
+    release: { x: 120, y: 95 },
+    expectedCenter: { x: 120, y: 91 },
+  },
+]) {
+  test(`a marker snaps to ${target}`, async ({ preview, page }) => {
+    await startEditMode(preview);
 
-  await preview.drag([CENTER], [{ x: 199, y: 95 }]);
+    await preview.drag([CENTER], [release]);
 
-  await expect
-    .poll(() => getCenter(page.getByTestId('marker')))
-    .toEqual({ x: 195, y: 91 });
-});
+    await expect
+      .poll(() => getCenter(page.getByTestId('marker')))
+      .toEqual(expectedCenter);
+  });
+}
 
 test('the position shows while a marker is dragged', async ({
   preview,

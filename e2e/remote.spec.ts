@@ -82,3 +82,22 @@ test('listens on the same port after a reload', async ({ preview }) => {
 
   await expect(preview.page.getByText('Listening for OSC')).toBeVisible();
 });
+
+test('keeps the port and the feedback settings through a Reset', async ({
+  preview,
+}) => {
+  const listenPort = await launchListening(preview, {
+    feedbackEnabled: true,
+    feedbackHost: '127.0.0.1',
+    feedbackPort: controller.port,
+  });
+  await preview.openTab('settings');
+  await preview.tap('Reset to defaults');
+  await preview.tap('Reset');
+
+  controller.send(packMessage('/screen/off', ''), listenPort);
+
+  await expect
+    .poll(() => controller.receivedPackets)
+    .toContainEqual(packMessage('/screen/state', 'i', 0));
+});

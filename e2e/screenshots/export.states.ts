@@ -1,18 +1,12 @@
 import { RESOLUTIONS } from '@/export/export-size';
 import type { Setup } from '@/setup/schema';
 
+import { CORNERS_AND_CENTER } from '../../test/support/marker-fixtures';
 import { defineState } from '../support/define-state';
 import type { Preview } from '../support/preview';
 import { expect } from '../support/test';
 
-const SETUP: Partial<Setup> = {
-  markers: [
-    { id: 'center', x: 0.5, y: 0.5, isCorner: false },
-    ...[0, 1].flatMap(x =>
-      [0, 1].map(y => ({ id: `${x}${y}`, x, y, isCorner: true })),
-    ),
-  ],
-};
+const SETUP: Partial<Setup> = { markers: CORNERS_AND_CENTER };
 
 async function openExportTab(preview: Preview, url?: string): Promise<void> {
   await preview.launch(SETUP, url);

@@ -1,12 +1,11 @@
+import { createMarkers } from '../../test/support/marker-fixtures';
 import { defineState } from '../support/define-state';
 import { launchTyping } from '../support/typing';
 
 const LINE = 'On my way. Don’t wait up';
 const FULL_TEXT = `${LINE}. `.repeat(100).slice(0, 2000);
 
-const CORNER_MARKERS = [0, 1].flatMap(x =>
-  [0, 1].map(y => ({ id: `${x}-${y}`, x, y, isCorner: true })),
-);
+const CORNER_MARKERS = createMarkers('corners');
 
 defineState('keyboard-off', async preview => {
   await preview.launch({});

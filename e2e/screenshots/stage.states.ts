@@ -1,7 +1,13 @@
 import { DEFAULT_SETUP } from '@/setup/defaults';
 
+import {
+  CALL_BUTTON_OVERLAY,
+  CLIP_VIDEO,
+  MESSAGE_OVERLAY,
+} from '../../test/fixtures/media/setups';
 import { CORNERS_AND_CENTER } from '../../test/support/marker-fixtures';
 import { defineState } from '../support/define-state';
+import { editOverlay, editVideo } from '../support/edit-mode';
 import { getCenter, type Preview } from '../support/preview';
 
 async function requestLock(preview: Preview): Promise<void> {
@@ -42,6 +48,19 @@ defineState('stage-editing-marker', async preview => {
   );
 });
 
+defineState('stage-editing-overlay', preview =>
+  editOverlay(preview, {
+    overlays: [
+      { ...MESSAGE_OVERLAY, y: 0.35, scale: 0.8, rotation: -8 },
+      CALL_BUTTON_OVERLAY,
+    ],
+  }),
+);
+
+defineState('stage-editing-video', preview =>
+  editVideo(preview, { video: { ...CLIP_VIDEO, y: 0.4, sizePct: 45 } }),
+);
+
 defineState('stage-lock-explanation', requestLock);
 
 defineState('stage-locked', async preview => {
@@ -51,6 +70,7 @@ defineState('stage-locked', async preview => {
 
 defineState('stage-crash-recovery', async preview => {
   await preview.launch({ markers: CORNERS_AND_CENTER });
+  preview.expectedConsoleError = /injected render failure/;
   // The Color tab looks its swatch up with this method while it renders.
   await preview.page.evaluate(() => {
     const { find } = Array.prototype;

@@ -18,8 +18,9 @@ import type { Device } from './devices';
 const DRAG_STEP_COUNT = 10;
 const STOP_MS = 200;
 
-/** Comfortably longer than the app's animations and its write debounce. */
+/** Comfortably longer than the app's animations, and than its write debounce. */
 const SETTLE_MS = 450;
+const WRITE_SETTLE_MS = 1000;
 
 export function readPngPixel(png: PNG, { x, y }: Point): string {
   const offset = 4 * (Math.floor(y) * png.width + Math.floor(x));
@@ -37,6 +38,9 @@ export async function getCenter(locator: Locator): Promise<Point> {
 
 /** Drives the preview as an operator would: real touches, keys and pixels. */
 export class Preview {
+  /** Matches the console errors that a test provokes on purpose. */
+  expectedConsoleError: RegExp | null = null;
+
   constructor(
     readonly page: Page,
     readonly cdp: CDPSession,
@@ -71,8 +75,15 @@ export class Preview {
   }
 
   async relaunch(): Promise<void> {
-    await this.waitUntilSettled();
+    await this.page.waitForTimeout(WRITE_SETTLE_MS);
     await this.launch();
+  }
+
+  async readStoredSetup(): Promise<Setup> {
+    await this.page.waitForTimeout(WRITE_SETTLE_MS);
+    return this.page.evaluate(
+      () => JSON.parse(localStorage['keyplate.setup']).state,
+    );
   }
 
   async waitUntilSettled(): Promise<void> {

@@ -46,6 +46,14 @@ test('applies a swatch', async () => {
   expectStageColor('#0047BB');
 });
 
+test('reads the full-width digits of a Japanese keyboard', async () => {
+  await openTab(await renderApp(), 'Color');
+
+  await submitField('Red value', '２５５');
+
+  expectStageColor('#FFB140');
+});
+
 test('applies a typed hex color', async () => {
   await openTab(await renderApp(), 'Color');
 

@@ -3,17 +3,21 @@ import { screen } from '@testing-library/react-native';
 import { expectStageText, renderTyping } from '../support/hidden-input';
 import { openTab, press, pressKey, submitField } from '../support/render-app';
 
-test('sets the font size and color of the text', async () => {
+test('sets the font size of the text', async () => {
   await openTab(await renderTyping({ content: 'Hi' }), 'Keyboard');
 
   await submitField('Font size value', '48');
+
+  expect(screen.getByTestId('typed-text')).toHaveStyle({ fontSize: 48 });
+});
+
+test('sets the color of the text', async () => {
+  await openTab(await renderTyping({ content: 'Hi' }), 'Keyboard');
+
   await press('Text color');
   await press('Yellow');
 
-  expect(screen.getByTestId('typed-text')).toHaveStyle({
-    fontSize: 48,
-    color: '#FFD60A',
-  });
+  expect(screen.getByTestId('typed-text')).toHaveStyle({ color: '#FFD60A' });
 });
 
 test('counts an emoji as one character', async () => {

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { DEFAULT_SETUP } from '@/setup/defaults';
 
+import { createFakeServices } from '../fakes/fake-services';
 import {
   dragInEditMode,
   playGesture,
@@ -130,6 +131,19 @@ describe('edit mode', () => {
     await dragInEditMode(TOP_LEFT_CORNER, { x: 100, y: 200 });
 
     expect(getMarkers(launched)[0].isCorner).toBe(false);
+  });
+
+  test('ticks once when a marker snaps to a line', async () => {
+    const services = createFakeServices();
+    const playTick = jest.spyOn(services.haptics, 'playTick');
+    const markers = [{ id: 'a', x: 0.25, y: 0.25, isCorner: false }];
+    await openTab(await renderApp({ services, setup: { markers } }), 'Markers');
+    await press('Edit on stage');
+    playTick.mockClear();
+
+    await dragInEditMode({ x: 97.5, y: 237.75 }, { x: 192, y: 300 });
+
+    expect(playTick).toHaveBeenCalledTimes(1);
   });
 
   test('undoes a drag', async () => {

@@ -101,6 +101,7 @@ export function Sheet({ keyboardHeight, children }: PanelProps): ReactElement {
   return (
     <Animated.View style={[styles.sheet, positionStyle, fadeStyle]}>
       <View
+        testID="menu-surface"
         className="flex-1 overflow-hidden rounded-t-sheet bg-background"
         style={{ paddingBottom: keyboardHeight }}>
         <SheetDragContext value={drag}>{children}</SheetDragContext>
@@ -129,6 +130,7 @@ export function SidePanel({
     <Animated.View
       style={[styles.panel, { width: panelWidth }, slideStyle, fadeStyle]}>
       <View
+        testID="menu-surface"
         className="flex-1 overflow-hidden rounded-l-sheet bg-background"
         style={{ paddingBottom: keyboardHeight }}>
         {children}

@@ -30,6 +30,7 @@ export function DialogFrame({
   const keyboardHeight = useKeyboardHeight();
   return (
     <View
+      testID="dialog-area"
       className="absolute inset-0 items-center justify-center px-6"
       style={{
         paddingTop: insets.top + SCREEN_MARGIN,
