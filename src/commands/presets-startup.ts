@@ -5,10 +5,19 @@ import type { AppInstance } from './app-instance';
 import { cleanUpAtLaunch } from './cleanup';
 import { openMenu, selectTab } from './menu';
 
+/** The offer waits in the Presets tab, so the launch shows a clean Stage. */
+function offerPendingFile(app: AppInstance, file: ExternalFile): void {
+  app.stores.incomingFiles.setState(({ files }) => ({
+    files: [...files, file],
+  }));
+}
+
 /** On a locked Stage, the offer waits until the operator opens the Menu. */
-function offerIncomingFile(app: AppInstance, file: ExternalFile): void {
+function offerOpenedFile(app: AppInstance, file: ExternalFile): void {
   const { ui, incomingFiles } = app.stores;
-  incomingFiles.setState(({ files }) => ({ files: [...files, file] }));
+  incomingFiles.setState(({ files }) => ({
+    files: [file, ...files.filter(otherFile => otherFile !== file)],
+  }));
   selectTab(app, 'presets');
   if (!ui.getState().isLocked) {
     openMenu(app);
@@ -17,7 +26,9 @@ function offerIncomingFile(app: AppInstance, file: ExternalFile): void {
 
 export function startPresets(app: AppInstance): Unsubscribe {
   void cleanUpAtLaunch(app);
-  return app.services.incomingFiles.subscribeToFiles(file =>
-    offerIncomingFile(app, file),
+  return app.services.incomingFiles.subscribeToFiles((file, status) =>
+    status === 'opened'
+      ? offerOpenedFile(app, file)
+      : offerPendingFile(app, file),
   );
 }

@@ -100,12 +100,47 @@ it('never deletes an Android original', async () => {
   expect([...mockExistingUris]).toEqual(['file:///sdcard/Inbox/a.gspreset']);
 });
 
-it('removes inbox copies that an earlier run left behind', async () => {
-  mockExistingUris
-    .add(INBOX_URL)
-    .add('file:///app/Documents/Inbox/old.gspreset');
+describe('a file left in the iOS inbox', () => {
+  const PENDING_URL = 'file:///app/Documents/Inbox/Night.gspreset';
 
-  await subscribeToFiles(INBOX_URL);
+  async function subscribeWithPendingFile() {
+    const listener = jest.fn();
+    mockExistingUris.add(INBOX_URL).add(PENDING_URL);
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(INBOX_URL);
+    createNativeIncomingFiles().subscribeToFiles(listener);
+    await new Promise(resolve => setImmediate(resolve));
+    return listener;
+  }
 
-  expect([...mockExistingUris]).toEqual([INBOX_URL]);
+  it('survives a launch', async () => {
+    await subscribeWithPendingFile();
+
+    expect([...mockExistingUris]).toEqual([INBOX_URL, PENDING_URL]);
+  });
+
+  it('is reported as pending', async () => {
+    const listener = await subscribeWithPendingFile();
+
+    expect(listener.mock.calls).toMatchObject([
+      [{ name: 'Scene 12.gspreset' }, 'opened'],
+      [{ name: 'Night.gspreset' }, 'pending'],
+    ]);
+  });
+
+  it('is deleted on release', async () => {
+    const listener = await subscribeWithPendingFile();
+
+    await listener.mock.lastCall[0].release();
+
+    expect([...mockExistingUris]).toEqual([INBOX_URL]);
+  });
+
+  it('is reported as the same object when its URL arrives late', async () => {
+    const listener = await subscribeWithPendingFile();
+    const [pendingFile] = listener.mock.lastCall;
+
+    emitUrl('file:///private/app/Documents/Inbox/Night.gspreset');
+
+    expect(listener.mock.lastCall[0]).toBe(pendingFile);
+  });
 });

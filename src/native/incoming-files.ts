@@ -1,18 +1,17 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 
+import type { ExternalFile } from '@/services/file-storage';
 import type { IncomingFiles } from '@/services/incoming-files';
 
 import { createExternalFile } from './external-file';
 
-/** Removes the copies left by a run that ended before it released them. */
-function removeStaleInboxFiles(currentNames: Set<string>): void {
+/** After AirDrop, a file in the iOS Inbox is the only copy on the device. */
+function listInboxFiles(): ExternalFile[] {
   const inbox = new Directory(Paths.document, 'Inbox');
-  for (const entry of inbox.exists ? inbox.list() : []) {
-    if (!currentNames.has(entry.name)) {
-      entry.delete();
-    }
-  }
+  return (inbox.exists ? inbox.list() : [])
+    .filter(entry => entry instanceof File)
+    .map(({ uri }) => createExternalFile(uri, { isTemporaryCopy: true }));
 }
 
 export function createNativeIncomingFiles(): IncomingFiles {
@@ -20,6 +19,8 @@ export function createNativeIncomingFiles(): IncomingFiles {
     subscribeToFiles(listener) {
       const receivedUrls = new Set<string>();
       const receivedNames = new Set<string>();
+      // Keyed by name: iOS spells one path both as /var and as /private/var.
+      const pendingFiles = new Map<string, ExternalFile>();
 
       function receiveUrl(url: string): void {
         if (/^(file|content):\/\//.test(url)) {
@@ -29,7 +30,17 @@ export function createNativeIncomingFiles(): IncomingFiles {
           const file = createExternalFile(url, { isTemporaryCopy });
           receivedUrls.add(url);
           receivedNames.add(file.name);
-          listener(file);
+          listener(pendingFiles.get(file.name) ?? file, 'opened');
+          pendingFiles.delete(file.name);
+        }
+      }
+
+      function reportPendingFiles(): void {
+        for (const file of listInboxFiles()) {
+          if (!receivedNames.has(file.name)) {
+            pendingFiles.set(file.name, file);
+            listener(file, 'pending');
+          }
         }
       }
 
@@ -39,14 +50,15 @@ export function createNativeIncomingFiles(): IncomingFiles {
         if (url && !receivedUrls.has(url)) {
           receiveUrl(url);
         }
-        removeStaleInboxFiles(receivedNames);
       }
 
       const subscription = Linking.addEventListener('url', ({ url }) =>
         receiveUrl(url),
       );
       // A failure here must not affect the launch; the file can be opened again.
-      receiveLaunchUrl().catch(() => {});
+      receiveLaunchUrl()
+        .then(reportPendingFiles)
+        .catch(() => {});
       return () => subscription.remove();
     },
   };
