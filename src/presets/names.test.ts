@@ -34,6 +34,7 @@ describe('findByName', () => {
 describe('getArchiveFileName', () => {
   it.each([
     ['Sc. 12 Küche', 'Sc. 12 Küche.gspreset'],
+    ['Scene [1]^2', 'Scene _1__2.gspreset'],
     ['../../take 1/2', '_._.._take 1_2.gspreset'],
     ['50% #1: a\\b?', '50_ _1_ a_b_.gspreset'],
   ])('names the archive of %s', (name, expectedFileName) => {

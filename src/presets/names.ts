@@ -33,9 +33,12 @@ export function findByName<Item extends { name: string }>(
   return items.find(item => getComparisonKey(item.name) === key);
 }
 
-/** Returns a file name that every common file system and URI accepts. */
+/**
+ * Returns a file name that every common file system and URI accepts.
+ * `Paths.join` leaves `[`, `]` and `^` unencoded, which java.net.URI rejects.
+ */
 export function getArchiveFileName(presetName: string): string {
-  const stem = [...presetName.replace(/^\.|[\x00-\x1f"#%*/:<>?\\|]/g, '_')]
+  const stem = [...presetName.replace(/^\.|[\x00-\x1f"#%*/:<>?[\\\]^|]/g, '_')]
     .slice(0, MAX_FILE_NAME_CODE_POINT_COUNT)
     .join('');
   return `${stem}.${PRESET_FILE_EXTENSION}`;
