@@ -6,7 +6,7 @@ import type { AppInstance } from './app-instance';
 import { listReferencedPaths, removeUnreferencedFiles } from './cleanup';
 import { findMatchingPreset } from './preset-index';
 
-export function getPausedSetup(setup: Setup): Setup {
+function getPausedSetup(setup: Setup): Setup {
   return { ...setup, video: setup.video && { ...setup.video, playing: false } };
 }
 

@@ -12,6 +12,7 @@ import {
 } from '../../test/support/presets';
 import { findPresetByName, listPresets } from './preset-index';
 import { savePreset } from './save-preset';
+import { playVideo, seekVideo } from './video';
 
 describe('savePreset', () => {
   it('copies all media, so the preset outlives its sources', async () => {
@@ -23,6 +24,17 @@ describe('savePreset', () => {
     expect(inlineMedia(setup, services.fileStorage)).toEqual(
       INLINED_SAMPLE_SETUP,
     );
+  });
+
+  it('stores a playing video paused at its current position', async () => {
+    const { app, services } = await launchApp(createSampleOptions());
+    seekVideo(app, 0);
+    playVideo(app);
+    services.videoPlayer.advanceBy(700);
+
+    const { setup } = await saveNamedPreset(app, 'Kitchen');
+
+    expect(setup.video).toMatchObject({ playing: false, positionMs: 700 });
   });
 
   it('saves the preset when no thumbnail can be drawn', async () => {

@@ -16,9 +16,19 @@ import {
 } from './commit-preset';
 import { runFileTask, type FileTaskControls } from './file-task';
 import type { PresetResult } from './preset-result';
-import { getPausedSetup } from './replace-setup';
+import { getVideoPositionMs } from './video';
 
 const THUMBNAIL_SIZE = { width: 180, height: 320 };
+
+/** The live setup, with its video paused at the frame on the Stage. */
+function getSetupSnapshot(app: AppInstance): Setup {
+  const setup = app.stores.setup.getState();
+  const positionMs = getVideoPositionMs(app);
+  return {
+    ...setup,
+    video: setup.video && { ...setup.video, playing: false, positionMs },
+  };
+}
 
 /** Resolves to null on any failure, which must not cost the preset. */
 async function writeThumbnail(
@@ -60,7 +70,7 @@ export async function savePreset(
   target: PresetTarget,
 ): Promise<PresetResult> {
   const { stores, i18n } = app;
-  const setup = getPausedSetup(stores.setup.getState());
+  const setup = getSetupSnapshot(app);
   const title = i18n.t('presets.saving', { name: target.name.trim() });
   const result = await withStagingDirectory(app, directory =>
     runFileTask(app, { tab: 'presets', title }, async controls => {
