@@ -46,7 +46,8 @@ async function withLoadedVideo<Result>(
     metadata: SourceLoadEventPayload,
   ) => Promise<Result>,
 ): Promise<Result> {
-  const player = createVideoPlayer(null);
+  // On iOS, a player created empty can cancel a load requested in the same tick.
+  const player = createVideoPlayer(uri);
   player.audioMixingMode = 'mixWithOthers';
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
@@ -66,7 +67,6 @@ async function withLoadedVideo<Result>(
           () => reject(new Error(`timed out loading ${uri}`)),
           VIDEO_LOAD_TIMEOUT_MS,
         );
-        player.replaceAsync(uri).catch(reject);
       },
     );
     return await readVideo(player, metadata);

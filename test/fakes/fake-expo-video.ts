@@ -1,7 +1,7 @@
 /** A double of the expo-video module, for the adapters in `src/native/`. */
 import { EventEmitter } from 'node:events';
 
-import type { VideoRange } from 'expo-video';
+import type { PlayerError, VideoPlayerStatus, VideoRange } from 'expo-video';
 
 interface FakeClip {
   isSupported: boolean;
@@ -19,23 +19,51 @@ class FakeExpoPlayer extends EventEmitter {
   uri: string | null = null;
   currentTime = 0;
   playing = false;
+  status: VideoPlayerStatus = 'idle';
   loop = false;
   isReleased = false;
+  private loadCount = 0;
+
+  /** Like iOS, it starts on its source later, which cancels an earlier load. */
+  constructor(uri: string | null) {
+    super();
+    void Promise.resolve().then(() => this.replaceAsync(uri));
+  }
 
   play(): void {
-    this.playing = true;
+    this.setPlaying(true);
   }
 
   pause(): void {
-    this.playing = false;
+    this.setPlaying(false);
   }
 
-  /** A bad file does not reject: it changes the status afterward. */
+  setPlaying(isPlaying: boolean): void {
+    if (this.playing !== isPlaying) {
+      this.playing = isPlaying;
+      this.emit('playingChange', { isPlaying });
+    }
+  }
+
+  setStatus(status: VideoPlayerStatus, error?: PlayerError): void {
+    this.status = status;
+    this.emit('statusChange', { status, error });
+  }
+
+  /**
+   * The old file stays until the new one has loaded. Neither a cancelled load
+   * nor a bad file rejects: the latter changes the status afterward.
+   */
   async replaceAsync(uri: string | null): Promise<void> {
-    await Promise.resolve();
-    this.uri = uri;
-    this.currentTime = 0;
-    void Promise.resolve().then(() => this.emitLoadEvent(uri));
+    const loadNumber = ++this.loadCount;
+    if (uri !== null) {
+      await Promise.resolve();
+    }
+    if (loadNumber === this.loadCount) {
+      this.uri = uri;
+      this.currentTime = 0;
+      void Promise.resolve().then(() => this.emitLoadEvent(uri));
+    }
   }
 
   async generateThumbnailsAsync(times: number[]): Promise<object[]> {
@@ -56,6 +84,7 @@ class FakeExpoPlayer extends EventEmitter {
       // ExoPlayer enters its ended state when its playlist is emptied.
       this.emit('playToEnd');
     } else if (CLIPS[uri]) {
+      this.setStatus('readyToPlay');
       this.emit('sourceLoad', {
         videoSource: { uri },
         duration: 2.5,
@@ -64,22 +93,19 @@ class FakeExpoPlayer extends EventEmitter {
         ],
       });
     } else {
-      this.emit('statusChange', {
-        status: 'error',
-        error: { message: 'Source error' },
-      });
+      this.setStatus('error', { message: 'Source error' });
     }
   }
 }
 
-let latestPlayer = new FakeExpoPlayer();
+let latestPlayer = new FakeExpoPlayer(null);
 
 export function getLatestPlayer(): FakeExpoPlayer {
   return latestPlayer;
 }
 
-export function createVideoPlayer(): FakeExpoPlayer {
-  latestPlayer = new FakeExpoPlayer();
+export function createVideoPlayer(uri: string | null): FakeExpoPlayer {
+  latestPlayer = new FakeExpoPlayer(uri);
   return latestPlayer;
 }
 
