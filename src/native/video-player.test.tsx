@@ -45,6 +45,39 @@ test('loads a file paused at its position', async () => {
   expect(expoPlayer).toMatchObject({ currentTime: 1.5, playing: false });
 });
 
+test('loads a file requested in the tick that created the player', async () => {
+  const { expoPlayer } = await createLoadedPlayer();
+
+  expect(expoPlayer.uri).toBe('file:///sdr.mov');
+});
+
+test('removes the old file before the new one has loaded', async () => {
+  const { player, expoPlayer } = await createLoadedPlayer();
+
+  player.load('file:///hlg.mov', 0);
+
+  expect(expoPlayer.uri).toBeNull();
+});
+
+test('never loads a file that was unloaded in the same tick', async () => {
+  const { player, expoPlayer } = await createLoadedPlayer();
+
+  player.load('file:///hlg.mov', 0);
+  player.load(null, 0);
+  await waitForLoad();
+
+  expect(expoPlayer.uri).toBeNull();
+});
+
+test('repeats a seek that the player dropped during a load', async () => {
+  const { expoPlayer } = await createLoadedPlayer();
+
+  expoPlayer.currentTime = 0;
+  expoPlayer.emit('sourceLoad');
+
+  expect(expoPlayer.currentTime).toBe(1.5);
+});
+
 test('applies a seek and a play that arrive during a load', async () => {
   const { player, expoPlayer } = await createLoadedPlayer();
 

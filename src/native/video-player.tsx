@@ -17,6 +17,7 @@ export function createNativeVideoPlayer(): VideoPlayer {
   const listeners = new Set<(event: PlaybackEvent) => void>();
   let hasSource = false;
   let isLooping = false;
+  let seekTargetSeconds = 0;
   /** Until `replaceAsync` resolves, a seek or play would reach the old file. */
   let pendingLoad: PendingLoad | null = null;
 
@@ -26,12 +27,32 @@ export function createNativeVideoPlayer(): VideoPlayer {
     listeners.forEach(listener => listener(event));
   }
 
+  /**
+   * Empties the player first, because iOS shows the old file until the new one
+   * has loaded. The wait also lets a new iOS player finish its own initial
+   * clearing, which cancels any load in progress.
+   */
+  async function replaceSource(
+    uri: string | null,
+    currentLoad: PendingLoad,
+  ): Promise<void> {
+    await player.replaceAsync(null);
+    if (uri !== null && pendingLoad === currentLoad) {
+      await player.replaceAsync(uri);
+    }
+  }
+
+  function seekPlayer(positionMs: number): void {
+    seekTargetSeconds = positionMs / 1000;
+    player.currentTime = seekTargetSeconds;
+  }
+
   async function load(uri: string | null, positionMs: number): Promise<void> {
     const currentLoad = { positionMs, shouldPlay: false };
     pendingLoad = currentLoad;
     hasSource = uri !== null;
     player.pause();
-    const isLoaded = await player.replaceAsync(uri).then(
+    const isLoaded = await replaceSource(uri, currentLoad).then(
       () => true,
       () => false,
     );
@@ -43,12 +64,18 @@ export function createNativeVideoPlayer(): VideoPlayer {
       stopWithEvent('failed');
       return;
     }
-    player.currentTime = currentLoad.positionMs / 1000;
+    seekPlayer(currentLoad.positionMs);
     if (currentLoad.shouldPlay) {
       player.play();
     }
   }
 
+  // iOS can resolve `replaceAsync` before it has the file, and drop the seek.
+  player.addListener('sourceLoad', () => {
+    if (!pendingLoad && player.currentTime < seekTargetSeconds) {
+      player.currentTime = seekTargetSeconds;
+    }
+  });
   // It also fires at each turn of a loop, and on Android for an empty player.
   player.addListener('playToEnd', () => {
     if (hasSource && !pendingLoad && !isLooping) {
@@ -97,7 +124,7 @@ export function createNativeVideoPlayer(): VideoPlayer {
       if (pendingLoad) {
         pendingLoad.positionMs = positionMs;
       } else {
-        player.currentTime = positionMs / 1000;
+        seekPlayer(positionMs);
       }
     },
     setLoop(value) {
