@@ -185,3 +185,12 @@ test('reloads the file on the first Play after a playback failure', async () => 
     isPlaying: true,
   });
 });
+
+test('resumes on the first toggle after the system paused the video', async () => {
+  const { app, player } = await launchAndPlay(1200);
+  player.stopWithEvent('interrupted');
+
+  toggleVideo(app);
+
+  expect(player).toMatchObject({ isPlaying: true, positionMs: 1200 });
+});

@@ -107,6 +107,8 @@ export function handlePlaybackEvent(
   }
   if (event === 'ended') {
     updateVideo(app, { playing: false, positionMs: video.durationMs });
+  } else if (event === 'interrupted') {
+    pauseVideo(app);
   } else {
     updateVideo(app, { playing: false });
     app.stores.media.setState({ hasPlaybackFailed: true });

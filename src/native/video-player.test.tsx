@@ -144,3 +144,71 @@ test('reports a file that fails to load', async () => {
 
   expect(listener.mock.calls).toEqual([['failed']]);
 });
+
+describe('when playback stops', () => {
+  async function createPlayingPlayer() {
+    const loaded = await createLoadedPlayer();
+    jest.useFakeTimers();
+    loaded.player.play();
+    return loaded;
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test('reports a pause by the system', async () => {
+    const { listener, expoPlayer } = await createPlayingPlayer();
+
+    expoPlayer.setPlaying(false);
+    jest.advanceTimersByTime(500);
+
+    expect(listener.mock.calls).toEqual([['interrupted']]);
+  });
+
+  test('reports nothing for a short gap, as at a seek or a loop turn', async () => {
+    const { listener, expoPlayer } = await createPlayingPlayer();
+
+    expoPlayer.setPlaying(false);
+    jest.advanceTimersByTime(400);
+    expoPlayer.setPlaying(true);
+    jest.runAllTimers();
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('reports nothing for a long stall', async () => {
+    const { listener, expoPlayer } = await createPlayingPlayer();
+
+    expoPlayer.setStatus('loading');
+    expoPlayer.setPlaying(false);
+    jest.runAllTimers();
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('reports only the end at the end of the video', async () => {
+    const { listener, expoPlayer } = await createPlayingPlayer();
+
+    expoPlayer.setPlaying(false);
+    expoPlayer.emit('playToEnd');
+    jest.runAllTimers();
+
+    expect(listener.mock.calls).toEqual([['ended']]);
+  });
+
+  test('reports nothing for a load', async () => {
+    const { player, listener } = await createPlayingPlayer();
+
+    player.load('file:///hlg.mov', 0);
+    await jest.runAllTimersAsync();
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('starts no timer for a requested pause', async () => {
+    const { player } = await createPlayingPlayer();
+
+    player.pause();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});

@@ -9,6 +9,9 @@ interface PendingLoad {
   shouldPlay: boolean;
 }
 
+/** Longer than the gap in playback at a seek or at the turn of a loop. */
+const INTERRUPTION_DELAY_MS = 500;
+
 export function createNativeVideoPlayer(): VideoPlayer {
   const player = createVideoPlayer(null);
   player.allowsExternalPlayback = false;
@@ -18,13 +21,34 @@ export function createNativeVideoPlayer(): VideoPlayer {
   let hasSource = false;
   let isLooping = false;
   let seekTargetSeconds = 0;
+  let isPlayRequested = false;
+  let interruptionTimer: ReturnType<typeof setTimeout> | undefined;
   /** Until `replaceAsync` resolves, a seek or play would reach the old file. */
   let pendingLoad: PendingLoad | null = null;
 
+  function startPlayback(): void {
+    isPlayRequested = true;
+    clearTimeout(interruptionTimer);
+    player.play();
+  }
+
+  function pausePlayback(): void {
+    isPlayRequested = false;
+    clearTimeout(interruptionTimer);
+    player.pause();
+  }
+
   function stopWithEvent(event: PlaybackEvent): void {
     // Android would otherwise resume by itself at the next seek.
-    player.pause();
+    pausePlayback();
     listeners.forEach(listener => listener(event));
+  }
+
+  /** A stalled player has the status `loading`, and resumes by itself. */
+  function checkForInterruption(): void {
+    if (!player.playing && player.status === 'readyToPlay') {
+      stopWithEvent('interrupted');
+    }
   }
 
   /**
@@ -51,7 +75,7 @@ export function createNativeVideoPlayer(): VideoPlayer {
     const currentLoad = { positionMs, shouldPlay: false };
     pendingLoad = currentLoad;
     hasSource = uri !== null;
-    player.pause();
+    pausePlayback();
     const isLoaded = await replaceSource(uri, currentLoad).then(
       () => true,
       () => false,
@@ -66,7 +90,7 @@ export function createNativeVideoPlayer(): VideoPlayer {
     }
     seekPlayer(currentLoad.positionMs);
     if (currentLoad.shouldPlay) {
-      player.play();
+      startPlayback();
     }
   }
 
@@ -82,7 +106,17 @@ export function createNativeVideoPlayer(): VideoPlayer {
       stopWithEvent('ended');
     }
   });
+  player.addListener('playingChange', ({ isPlaying }) => {
+    clearTimeout(interruptionTimer);
+    if (isPlayRequested && !isPlaying) {
+      interruptionTimer = setTimeout(
+        checkForInterruption,
+        INTERRUPTION_DELAY_MS,
+      );
+    }
+  });
   player.addListener('statusChange', ({ status }) => {
+    clearTimeout(interruptionTimer);
     if (status === 'error') {
       stopWithEvent('failed');
     }
@@ -110,14 +144,14 @@ export function createNativeVideoPlayer(): VideoPlayer {
       if (pendingLoad) {
         pendingLoad.shouldPlay = true;
       } else {
-        player.play();
+        startPlayback();
       }
     },
     pause() {
       if (pendingLoad) {
         pendingLoad.shouldPlay = false;
       } else {
-        player.pause();
+        pausePlayback();
       }
     },
     seekTo(positionMs) {

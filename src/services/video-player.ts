@@ -2,8 +2,11 @@ import type { ComponentType } from 'react';
 
 import type { Unsubscribe } from './subscription';
 
-/** `ended` is never sent while looping. After either, the player is paused. */
-export type PlaybackEvent = 'ended' | 'failed';
+/**
+ * `ended` is never sent while looping. `interrupted` is a pause by the system,
+ * as for a call or unplugged headphones. After each, the player is paused.
+ */
+export type PlaybackEvent = 'ended' | 'interrupted' | 'failed';
 
 /** The app's one player. Calls made while a file loads apply once it has. */
 export interface VideoPlayer {
