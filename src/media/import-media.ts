@@ -6,7 +6,6 @@ import type {
 import type { MediaDecoder } from '@/services/media-decoder';
 import type { MediaFile, VideoOverlay } from '@/setup/schema';
 
-import { copyFile } from './copy-file';
 import { withReader } from './file-io';
 import {
   CancelledError,
@@ -29,6 +28,7 @@ import {
   VIDEO_TYPES,
   type MediaType,
 } from './media-type';
+import { transferExternalFile } from './transfer-external-file';
 import { type Size } from '@/setup/stage-geometry';
 
 type RefusalReason =
@@ -149,7 +149,7 @@ async function importFile<Type extends MediaType, Details extends Size>(
       const type = await validateSource(reader, rules);
       // The iOS player chooses its parser by the extension.
       const copyPath = joinPath(temporaryDirectory, `import.${type}`);
-      await copyFile(reader, fileStorage, copyPath, {
+      await transferExternalFile(file, reader, fileStorage, copyPath, {
         signal,
         onProgress: copiedByteCount => onProgress?.(copiedByteCount, byteCount),
       });

@@ -63,6 +63,24 @@ test.each([
   },
 );
 
+test('keeps a moved temporary copy after its release', async () => {
+  const { uri } = createSource('file:///mock/cache/clip.mov');
+  const file = createExternalFile(uri, { isTemporaryCopy: true });
+
+  await file.moveToUri?.('file:///mock/cache/tmp/a/import.mov');
+  await file.release();
+
+  expect(await new File('file:///mock/cache/tmp/a/import.mov').text()).toBe(
+    'abcdef',
+  );
+});
+
+test('offers no move for an original', () => {
+  expect(
+    createExternalFile(CONTENT_URI, { isTemporaryCopy: false }).moveToUri,
+  ).toBeUndefined();
+});
+
 test('reads a document URI without copying it', async () => {
   createSource(CONTENT_URI);
 

@@ -44,6 +44,16 @@ async function copyToCache(source: File, cacheFile: File): Promise<void> {
   }
 }
 
+/** Takes a URI, because `move` retargets the File object that it is called on. */
+async function moveFileToUri(
+  sourceUri: string,
+  targetUri: string,
+): Promise<void> {
+  const target = new File(targetUri);
+  target.parentDirectory.create({ intermediates: true, idempotent: true });
+  await new File(sourceUri).move(target);
+}
+
 /** Wraps a `file://` or `content://` URI. */
 export function createExternalFile(
   uri: string,
@@ -64,6 +74,9 @@ export function createExternalFile(
       await copyToCache(file, cacheFile);
       return openFileReader(cacheFile);
     },
+    moveToUri: isTemporaryCopy
+      ? targetUri => moveFileToUri(uri, targetUri)
+      : undefined,
     async release() {
       deleteIfPresent(cacheFile);
       if (isTemporaryCopy) {

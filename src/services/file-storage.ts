@@ -21,6 +21,8 @@ export interface ExternalFile {
   /** For display only. */
   name: string;
   openReader(): Promise<FileReader>;
+  /** Present for a temporary copy only. Renames it, creating parents. */
+  moveToUri?(targetUri: string): Promise<void>;
   /** Deletes the temporary copy, if there is one, and never the original. */
   release(): Promise<void>;
 }
