@@ -4,13 +4,13 @@ import {
   PRESETS_DIRECTORY,
   TEMPORARY_DIRECTORY,
 } from '@/media/directories';
-import { getManifestPath, scanPresets } from '@/presets/repository';
+import { getManifestPath } from '@/presets/repository';
 import { listManifestPaths } from '@/presets/schema';
 import type { FileStorage } from '@/services/file-storage';
 import { listMediaFiles } from '@/setup/media-files';
 
 import type { AppInstance } from './app-instance';
-import { listPresets, setIndexedPresets } from './preset-index';
+import { listPresets, refreshPresetIndex } from './preset-index';
 
 /** The files that the live setup, the previous setup and the presets use. */
 export function listReferencedPaths(app: AppInstance): string[] {
@@ -49,19 +49,6 @@ async function removeAllExcept(
       ? removeAllExcept(storage, path, keptDescendants)
       : storage.removePath(path));
   }
-}
-
-/** Makes the index match the directories. Resolves to the unreadable ones. */
-async function refreshPresetIndex(app: AppInstance): Promise<string[]> {
-  const index = listPresets(app);
-  const scan = await scanPresets(app.services.fileStorage, index);
-  if (
-    scan.presets.length !== index.length ||
-    scan.presets.some(preset => !index.includes(preset))
-  ) {
-    setIndexedPresets(app, scan.presets);
-  }
-  return scan.unreadableDirectories;
 }
 
 /**

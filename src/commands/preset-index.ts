@@ -1,4 +1,5 @@
 import { findByName } from '@/presets/names';
+import { scanPresets } from '@/presets/repository';
 import { MAX_PRESET_COUNT, type Preset } from '@/presets/schema';
 import { isSameConfiguration } from '@/presets/setup-comparison';
 import type { Setup } from '@/setup/schema';
@@ -53,4 +54,17 @@ export function setIndexedPresets(app: AppInstance, presets: Preset[]): void {
 export function addIndexedPreset(app: AppInstance, preset: Preset): void {
   const otherPresets = listPresets(app).filter(({ id }) => id !== preset.id);
   setIndexedPresets(app, [preset, ...otherPresets]);
+}
+
+/** Makes the index match the directories. Resolves to the unreadable ones. */
+export async function refreshPresetIndex(app: AppInstance): Promise<string[]> {
+  const index = listPresets(app);
+  const scan = await scanPresets(app.services.fileStorage, index);
+  if (
+    scan.presets.length !== index.length ||
+    scan.presets.some(preset => !index.includes(preset))
+  ) {
+    setIndexedPresets(app, scan.presets);
+  }
+  return scan.unreadableDirectories;
 }

@@ -125,13 +125,20 @@ test('scrubs with a screen reader', async () => {
   expect(videoPlayer.positionMs).toBe(120);
 });
 
-test('switches loop on and mute off', async () => {
+test('switches loop on', async () => {
   const { videoPlayer } = await openVideoTab(CLIP_VIDEO);
 
   await press('Loop');
+
+  expect(videoPlayer.isLooping).toBe(true);
+});
+
+test('switches mute off', async () => {
+  const { videoPlayer } = await openVideoTab(CLIP_VIDEO);
+
   await press('Mute');
 
-  expect(videoPlayer).toMatchObject({ isLooping: true, isMuted: false });
+  expect(videoPlayer.isMuted).toBe(false);
 });
 
 test.each<[MediaFixtureName, string]>([
