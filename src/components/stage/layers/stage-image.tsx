@@ -38,7 +38,8 @@ export function StageImage({
   const uri = fileStorage.getUri(image.fileUri);
   const isMissing = useIsMissing(image);
   const [hasFailed, setHasFailed] = useState(false);
-  // A preloaded bitmap draws at once, and stays while the file decodes.
+  // A preloaded bitmap stays while the file decodes. iOS draws it on mount;
+  // Android passes it through Glide, which can take a frame or more.
   const [preloadedImage, setPreloadedImage] = useState(() =>
     mediaDecoder.getPreloadedImage(uri),
   );
