@@ -12,6 +12,7 @@ import {
 
 import { useApp, useUi } from '@/components/app/app-context';
 import { MenuLayer, Sheet, SidePanel } from '@/components/menu/menu-panel';
+import { getSidePanelWidth } from '@/components/menu/side-panel-width';
 import { TabBar } from '@/components/menu/tab-bar';
 import { useViewport } from '@/components/stage/use-viewport';
 import { useKeyboardHeight } from '@/components/ui';
@@ -27,8 +28,6 @@ import { PresetsTab } from './presets-tab';
 import { RemoteTab } from './remote-tab';
 import { SettingsTab } from './settings-tab';
 import { VideoTab } from './video-tab';
-
-const MIN_TABLET_WIDTH = 600;
 
 const TAB_SCREENS: Record<MenuTab, ComponentType> = {
   color: ColorTab,
@@ -69,9 +68,8 @@ function ActiveTabSync({
 
 function OpenMenu(): ReactElement {
   const { activeTab } = useApp().stores.ui.getState();
-  const { width, height } = useViewport();
   const keyboardHeight = useKeyboardHeight();
-  const isSidePanel = width > height || width >= MIN_TABLET_WIDTH;
+  const isSidePanel = getSidePanelWidth(useViewport()) > 0;
   const Panel = isSidePanel ? SidePanel : Sheet;
   return (
     <MenuLayer>

@@ -9,43 +9,56 @@ import { ChoiceGroup, TileChoice } from '@/components/ui';
 import { formatHexColor, getContrastColor } from '@/setup/color';
 import { SWATCHES, type Swatch } from '@/setup/swatches';
 
-interface SwatchGridProps {
-  selectedSwatch: Swatch | undefined;
+interface SwatchTileProps {
+  swatch: Swatch;
+  isSelected: boolean;
 }
 
-export const SwatchGrid = memo(function SwatchGrid({
-  selectedSwatch,
-}: SwatchGridProps): ReactElement {
+const SwatchTile = memo(function SwatchTile({
+  swatch,
+  isSelected,
+}: SwatchTileProps): ReactElement {
   const app = useApp();
+  const { t } = useTranslation();
+  const color = formatHexColor(swatch);
+  return (
+    <TileChoice
+      label={t(`color.swatches.${swatch.id}`)}
+      isSelected={isSelected}
+      onSelect={() => setBackdropColor(app, swatch)}
+      // Just under a fifth, or rounding could wrap the fifth column.
+      className="w-[19.9%]">
+      <View
+        className="h-11 items-center justify-center rounded-swatch border border-white/10"
+        style={{ backgroundColor: color }}>
+        {isSelected && (
+          <Ionicons
+            aria-hidden
+            name="checkmark"
+            size={20}
+            color={getContrastColor(color)}
+          />
+        )}
+      </View>
+    </TileChoice>
+  );
+});
+
+export function SwatchGrid({
+  selectedSwatch,
+}: {
+  selectedSwatch: Swatch | undefined;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ChoiceGroup label={t('color.quickColors')} className="flex-row flex-wrap">
-      {SWATCHES.map(swatch => {
-        const color = formatHexColor(swatch);
-        const isSelected = swatch === selectedSwatch;
-        return (
-          <TileChoice
-            key={swatch.id}
-            label={t(`color.swatches.${swatch.id}`)}
-            isSelected={isSelected}
-            onSelect={() => setBackdropColor(app, swatch)}
-            // Just under a fifth, or rounding could wrap the fifth column.
-            className="w-[19.9%]">
-            <View
-              className="h-11 items-center justify-center rounded-swatch border border-white/10"
-              style={{ backgroundColor: color }}>
-              {isSelected && (
-                <Ionicons
-                  aria-hidden
-                  name="checkmark"
-                  size={20}
-                  color={getContrastColor(color)}
-                />
-              )}
-            </View>
-          </TileChoice>
-        );
-      })}
+      {SWATCHES.map(swatch => (
+        <SwatchTile
+          key={swatch.id}
+          swatch={swatch}
+          isSelected={swatch === selectedSwatch}
+        />
+      ))}
     </ChoiceGroup>
   );
-});
+}

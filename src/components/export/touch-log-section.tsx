@@ -37,6 +37,7 @@ function RecorderRow(): ReactElement {
   );
   return startedAt ? (
     <Row
+      canWrap
       label={t('takes.recording')}
       labelColor="danger"
       detail={t('takes.recordingDetail', {
@@ -51,7 +52,7 @@ function RecorderRow(): ReactElement {
       />
     </Row>
   ) : (
-    <Row label={t('takes.idle')} detail={t('takes.idleDetail')}>
+    <Row canWrap label={t('takes.idle')} detail={t('takes.idleDetail')}>
       <Button
         size="small"
         variant="selected"

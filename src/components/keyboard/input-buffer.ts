@@ -9,10 +9,11 @@ import { MAX_TYPED_TEXT_LENGTH } from '@/setup/limits';
 import { getTextEdit, type TextEdit } from '@/setup/typed-text';
 
 /**
- * A zero-width space. Tab and taps type without passing through the input, so
- * Backspace needs padding to delete or it would report no change.
+ * An en space, which no keyboard types. Tab and taps type without passing
+ * through the input, so Backspace needs padding to delete or it would report no
+ * change. A zero-width character makes deleting slow.
  */
-const PADDING_CHARACTER = '\u200B';
+const PADDING_CHARACTER = '\u2002';
 
 export interface InputBuffer {
   text: string;

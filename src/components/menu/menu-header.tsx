@@ -1,4 +1,4 @@
-import { use, type ReactElement } from 'react';
+import { memo, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,7 +12,11 @@ import { IconButton, Text } from '@/components/ui';
 
 import { SheetDragContext } from './menu-panel';
 
-export function MenuHeader({ counter }: { counter?: string }): ReactElement {
+export const MenuHeader = memo(function MenuHeader({
+  counter,
+}: {
+  counter?: string;
+}): ReactElement {
   const app = useApp();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -61,4 +65,4 @@ export function MenuHeader({ counter }: { counter?: string }): ReactElement {
   ) : (
     <View style={{ paddingTop: insets.top + 12 }}>{titleRow}</View>
   );
-}
+});

@@ -22,6 +22,8 @@ import { useViewport } from '@/components/stage/use-viewport';
 import { useIsSliderHeld } from '@/components/ui';
 import { MOTION_DURATION_MS } from '@/config/tokens';
 
+import { getSidePanelWidth } from './side-panel-width';
+
 const TIMING = { duration: MOTION_DURATION_MS };
 
 /** The share of the Stage that stays visible above the sheet. */
@@ -32,8 +34,6 @@ const CLOSE_DISTANCE = 110;
 const FLING_SECONDS = 0.12;
 const DRAG_THRESHOLD = 8;
 
-const PANEL_WIDTH = 440;
-const MAX_PANEL_RATIO = 0.72;
 const PANEL_SLIDE_DISTANCE = 48;
 
 /** The gesture that the header attaches. Null in the side panel. */
@@ -115,17 +115,13 @@ export function SidePanel({
   keyboardHeight,
   children,
 }: PanelProps): ReactElement {
-  const { width, insets } = useViewport();
+  const panelWidth = getSidePanelWidth(useViewport());
   const fadeStyle = useSliderFadeStyle();
   const offset = useSharedValue(PANEL_SLIDE_DISTANCE);
   useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
-  const panelWidth = Math.min(
-    PANEL_WIDTH + insets.right,
-    width * MAX_PANEL_RATIO,
-  );
   return (
     <Animated.View
       style={[styles.panel, { width: panelWidth }, slideStyle, fadeStyle]}>

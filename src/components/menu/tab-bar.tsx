@@ -31,6 +31,17 @@ function getTabLength(barLength: number, minTabLength: number): number {
   return Math.max(minTabLength, barLength / (wholeTabCount + 0.5));
 }
 
+/** Brings the active tab near the middle, and cuts a tab in half at one edge. */
+function getScrollOffset(
+  activeIndex: number,
+  tabLength: number,
+  barLength: number,
+): number {
+  const firstIndex = Math.floor(activeIndex + 0.5 - barLength / tabLength / 2);
+  const isInSecondHalf = activeIndex >= MENU_TABS.length / 2;
+  return Math.max(0, firstIndex + (isInSecondHalf ? 0.5 : 0)) * tabLength;
+}
+
 interface TabButtonProps {
   tab: MenuTab;
   minWidth: number;
@@ -88,7 +99,7 @@ export function TabBar({ isRail }: { isRail: boolean }): ReactElement {
   const [labelWidth, setLabelWidth] = useState(0);
   const minWidth = Math.max(MIN_TAB_WIDTH, labelWidth + LABEL_PADDING);
   const tabLength = getTabLength(barLength, isRail ? MIN_TAB_HEIGHT : minWidth);
-  const offset = Math.max(0, (activeIndex + 0.5) * tabLength - barLength / 2);
+  const offset = getScrollOffset(activeIndex, tabLength, barLength);
 
   function revealActiveTab(animated: boolean): void {
     scrollRef.current?.scrollTo({ [isRail ? 'y' : 'x']: offset, animated });

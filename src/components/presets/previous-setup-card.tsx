@@ -17,6 +17,7 @@ export function PreviousSetupCard(): ReactElement | null {
     setup && (
       <Card>
         <Row
+          canWrap
           label={t('presets.previous.title')}
           detail={t('presets.previous.detail')}
           leading={<SetupThumbnail setup={setup} thumbnailUri={null} />}>

@@ -55,10 +55,10 @@ export function Section({
           role="heading"
           variant="section"
           color="textSecondary"
-          className="shrink">
+          className="flex-1">
           {title}
         </Text>
-        {accessory}
+        <View className="max-w-[65%]">{accessory}</View>
       </View>
       <View className="gap-3">{children}</View>
     </View>

@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import type { IconName } from '@/config/icons';
 
@@ -9,6 +12,8 @@ import { Text } from './text';
 import { useKeyboardHeight } from './use-keyboard-height';
 
 const SCREEN_MARGIN = 12;
+/** In less height than this, the buttons need the icon's room. */
+const MIN_HEIGHT_FOR_ICON = 480;
 
 interface DialogFrameProps {
   title: string;
@@ -28,6 +33,7 @@ export function DialogFrame({
 }: DialogFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const hasIconRoom = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <View
       testID="dialog-area"
@@ -51,7 +57,7 @@ export function DialogFrame({
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-2.5 px-5 pb-4 pt-6">
           <View className="items-center gap-2 pb-2">
-            {icon && <IconTile name={icon} size="medium" />}
+            {icon && hasIconRoom && <IconTile name={icon} size="medium" />}
             <Text
               role="heading"
               variant="heading"

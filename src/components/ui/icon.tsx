@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/config/icons';
@@ -14,14 +14,14 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = 'text',
 }: IconProps): ReactElement {
   const colors = useThemeColors();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});
 
 const TILE_SIZES = {
   small: { className: 'h-10 w-10 rounded-swatch', iconSize: 20 },

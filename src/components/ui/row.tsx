@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/config/icons';
 import type { ColorToken } from '@/config/tokens';
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { useHasLargeText } from './use-has-large-text';
+
+const MIN_LABEL_WIDTH = 120;
 
 export interface RowProps {
   label: string;
@@ -13,6 +16,8 @@ export interface RowProps {
   /** A second line: a string, or your own element. */
   detail?: ReactNode;
   leading?: ReactNode;
+  /** Lets a wide trailing button drop to its own line before it squeezes the label. */
+  canWrap?: boolean;
   /** Trailing controls. */
   children?: ReactNode;
 }
@@ -22,12 +27,17 @@ export function Row({
   labelColor = 'text',
   detail,
   leading,
+  canWrap = false,
   children,
 }: RowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View className="min-h-[52px] flex-row items-center gap-3 py-1">
+    <View
+      className={`min-h-[52px] flex-row items-center justify-end gap-x-3 py-1 ${canWrap ? 'flex-wrap content-center' : ''}`}>
       {leading}
-      <View className="flex-1 py-1.5">
+      <View
+        className="flex-1 py-1.5"
+        style={{ minWidth: canWrap ? MIN_LABEL_WIDTH * fontScale : 0 }}>
         <Text color={labelColor}>{label}</Text>
         {typeof detail === 'string' ? (
           <Text variant="note" color="textSecondary">
@@ -70,6 +80,7 @@ export function PressableRow({
   children,
   ...rowProps
 }: PressableRowProps): ReactElement {
+  const isValueBelow = useHasLargeText();
   return (
     <Pressable
       role="button"
@@ -78,8 +89,8 @@ export function PressableRow({
       accessibilityHint={value}
       onPress={onPress}
       className="active:opacity-60">
-      <Row {...rowProps}>
-        {value !== undefined && <RowValue text={value} />}
+      <Row detail={isValueBelow ? value : undefined} {...rowProps}>
+        {value !== undefined && !isValueBelow && <RowValue text={value} />}
         {children}
         {trailingIcon && (
           <Icon name={trailingIcon} size={18} color="textSecondary" />

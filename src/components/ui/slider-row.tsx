@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useHeldSlider } from './held-slider';
 import { Slider, type SliderProps } from './slider';
 import { Text } from './text';
 import { FieldError } from './text-field';
 import { useFieldDraft } from './use-field-draft';
+import { useHasLargeText } from './use-has-large-text';
 import { ValueField } from './value-field';
-
-/** Above this font scale the label takes a line of its own. */
-const MAX_INLINE_FONT_SCALE = 1.2;
 
 const UNIT_SUFFIXES = { none: '', percent: '%', points: ' pt' };
 
@@ -34,7 +32,7 @@ export function SliderRow({
 }: SliderRowProps): ReactElement {
   const { label, value, range, onChange } = sliderProps;
   const { t } = useTranslation();
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const valueText = `${value}${UNIT_SUFFIXES[unit]}`;
 
   const draft = useFieldDraft(valueText, text => {
@@ -50,19 +48,23 @@ export function SliderRow({
     onSlidingChange?: SliderProps['onSlidingChange'],
   ): ReactElement {
     return (
-      <View className="min-h-[52px] flex-row flex-wrap content-center items-center gap-x-1">
-        <Text className={isStacked ? 'w-full pt-2' : 'w-[84px]'}>{label}</Text>
-        <Slider
-          {...sliderProps}
-          valueText={valueText}
-          onSlidingChange={onSlidingChange}
-        />
-        <ValueField
-          label={t('common.valueOf', { label })}
-          draft={draft}
-          characterCount={unit === 'points' ? 6 : 4}
-          keyboardType="number-pad"
-        />
+      <View
+        className={isStacked ? 'py-1.5' : 'min-h-[52px] flex-row items-center'}>
+        <Text className={isStacked ? '' : 'w-[88px]'}>{label}</Text>
+        <View
+          className={`flex-row items-center gap-1 ${isStacked ? '' : 'flex-1'}`}>
+          <Slider
+            {...sliderProps}
+            valueText={valueText}
+            onSlidingChange={onSlidingChange}
+          />
+          <ValueField
+            label={t('common.valueOf', { label })}
+            draft={draft}
+            characterCount={unit === 'points' ? 6 : 4}
+            keyboardType="number-pad"
+          />
+        </View>
       </View>
     );
   }

@@ -69,11 +69,10 @@ export function TextField({
       autoComplete="off"
       disableFullscreenUI
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primaryText}
       // Android draws the highlight in exactly this color, so it is translucent.
       selectionColor={`${colors.primary}${Platform.OS === 'android' ? '66' : ''}`}
-      className={`text-text outline-none ${VARIANT_CLASSES[variant]} ${className}`}
+      className={`text-text outline-none placeholder:text-textSecondary ${VARIANT_CLASSES[variant]} ${className}`}
       onFocus={handleFocus}
       onBlur={handleBlur}
       {...props}
