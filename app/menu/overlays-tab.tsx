@@ -79,7 +79,7 @@ export function OverlaysTab(): ReactElement {
               <Section
                 title={t('overlays.list')}
                 accessory={
-                  <View className="-mr-3 max-w-[60%]">
+                  <View className="-mr-3">
                     <Button
                       variant="link"
                       size="small"
