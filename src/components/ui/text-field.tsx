@@ -27,6 +27,7 @@ export function TextField({
   className = '',
   onFocusChange,
   autoFocus,
+  style,
   ...props
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
@@ -69,10 +70,12 @@ export function TextField({
       autoComplete="off"
       disableFullscreenUI
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primaryText}
       // Android draws the highlight in exactly this color, so it is translucent.
       selectionColor={`${colors.primary}${Platform.OS === 'android' ? '66' : ''}`}
-      className={`text-text outline-none placeholder:text-textSecondary ${VARIANT_CLASSES[variant]} ${className}`}
+      className={`outline-none ${VARIANT_CLASSES[variant]} ${className}`}
+      style={[{ color: colors.text }, style]}
       onFocus={handleFocus}
       onBlur={handleBlur}
       {...props}
