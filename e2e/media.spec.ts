@@ -28,14 +28,18 @@ function getRowNames(preview: Preview): Locator {
   return preview.page.getByText(/^[\w-]+\.png$/);
 }
 
+async function launchAndImportOverlay(preview: Preview): Promise<void> {
+  await preview.launch({});
+  await preview.openTab('overlays');
+  await pickOverlays(preview, 'call-button.png');
+  await expect(preview.page.getByTestId('overlay')).toBeVisible();
+}
+
 test('with a PNG and an MP4 loaded, Space plays and Backspace returns to 0 s', async ({
   preview,
   page,
 }) => {
-  await preview.launch({});
-  await preview.openTab('overlays');
-  await pickOverlays(preview, 'call-button.png');
-  await expect(page.getByTestId('overlay')).toBeVisible();
+  await launchAndImportOverlay(preview);
   await preview.openTab('video');
   await pickVideo(preview, 'clip.mp4');
   await expect(getVideo(preview)).toHaveJSProperty('readyState', 4);
@@ -57,12 +61,8 @@ test('with a PNG and an MP4 loaded, Space plays and Backspace returns to 0 s', a
 
 test('shows an imported overlay with its transparency after a relaunch', async ({
   preview,
-  page,
 }) => {
-  await preview.launch({});
-  await preview.openTab('overlays');
-  await pickOverlays(preview, 'call-button.png');
-  await expect(page.getByTestId('overlay')).toBeVisible();
+  await launchAndImportOverlay(preview);
 
   await preview.relaunch();
 
